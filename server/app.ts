@@ -1,0 +1,86 @@
+import compression from 'compression';
+import express, { json, type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import sql from 'sql-template-tag';
+import { healthRecordCollection } from '@domain/healthRecord';
+import { horseCollection } from '@domain/horse';
+import { trainingSessionCollection } from '@domain/trainingSession';
+import type { ServerContext } from './context';
+import { healthRecordStore } from './db/healthRecords';
+import { horseStore } from './db/horses';
+import { trainingSessionStore } from './db/trainingSessions';
+import { NotFoundError } from './errors';
+import { identifyCaller } from './http/authentication';
+import { handleErrors } from './http/errorHandler';
+import { getAddressKey, getCallerKey, limitRequestsPerMinute } from './http/rateLimits';
+import { logRequests } from './http/requestLog';
+import { createAuthRouter } from './routes/auth';
+import { createCollectionRouter } from './routes/collection';
+import { createMeRouter } from './routes/me';
+import { createWebAppRouter } from './routes/webApp';
+
+export interface AppOptions {
+  /** The output directory of `expo export --platform web`. */
+  webDirectory: string;
+  /** Omitted in production, where the web app and the API share an origin. */
+  corsHandler?: RequestHandler;
+}
+
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      fontSrc: ["'self'"],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      // react-native-web injects its style sheet at run time.
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      // Every source is same-origin, and the upgrade would break plain HTTP on a local network.
+      upgradeInsecureRequests: null,
+    },
+  },
+});
+
+const disableCaching: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+};
+
+export function createApp(context: ServerContext, options: AppOptions): Express {
+  const { config, db, logger } = context;
+  const app = express();
+  app.set('trust proxy', config.TRUST_PROXY);
+  app.set('etag', false);
+
+  app.use(logRequests(logger), setSecurityHeaders, compression());
+  if (options.corsHandler) app.use(options.corsHandler);
+
+  app.get('/', (_request, response) => response.redirect('/app'));
+  app.use('/app', createWebAppRouter(options.webDirectory));
+
+  app.use(disableCaching);
+  app.get('/healthz', async (_request, response) => {
+    await db.query(sql`SELECT 1`);
+    response.json({ status: 'ok' });
+  });
+
+  app.use(identifyCaller(db), limitRequestsPerMinute(config.RATE_LIMIT_PER_MINUTE, getCallerKey));
+  app.post(
+    ['/auth/signup', '/auth/signin'],
+    limitRequestsPerMinute(config.AUTH_RATE_LIMIT_PER_MINUTE, getAddressKey),
+  );
+  app.use(json({ limit: '64kb', strict: false }));
+
+  app.use('/auth', createAuthRouter(context));
+  app.use('/me', createMeRouter(context));
+  app.use('/horses', createCollectionRouter(db, horseCollection, horseStore));
+  app.use('/health-records', createCollectionRouter(db, healthRecordCollection, healthRecordStore));
+  app.use(
+    '/training-sessions',
+    createCollectionRouter(db, trainingSessionCollection, trainingSessionStore),
+  );
+
+  app.use(() => {
+    throw new NotFoundError();
+  });
+  app.use(handleErrors(logger));
+  return app;
+}

@@ -1,0 +1,66 @@
+import sql from 'sql-template-tag';
+import { profileSchema, type Profile, type ProfileFields } from '@domain/account';
+import type { Database, Queryable } from './database';
+import { buildAssignments, buildInsertValues, buildSelectList, requireRow } from './statements';
+
+interface NewUser {
+  email: string;
+  displayName: string;
+  passwordHash: string;
+}
+
+export interface Credentials {
+  id: string;
+  passwordHash: string;
+}
+
+const PROFILE_COLUMNS = buildSelectList([
+  'id',
+  'email',
+  ...Object.keys(profileSchema.shape),
+  'createdAt',
+]);
+
+export async function insertUser(db: Queryable, user: NewUser): Promise<Profile> {
+  const statement = sql`INSERT INTO users ${buildInsertValues(user)} RETURNING ${PROFILE_COLUMNS}`;
+  return requireRow(await db.query<Profile>(statement));
+}
+
+export async function findCredentials(
+  db: Queryable,
+  email: string,
+): Promise<Credentials | undefined> {
+  const [credentials] = await db.query<Credentials>(
+    sql`SELECT id, password_hash AS "passwordHash" FROM users WHERE email = ${email}`,
+  );
+  return credentials;
+}
+
+export async function getProfile(db: Queryable, userId: string): Promise<Profile> {
+  const statement = sql`SELECT ${PROFILE_COLUMNS} FROM users WHERE id = ${userId}`;
+  return requireRow(await db.query<Profile>(statement));
+}
+
+/** Serializes the transactions that call it for the same user. */
+export async function lockUser(transaction: Queryable, userId: string): Promise<void> {
+  await transaction.query(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+}
+
+export function updateProfile(
+  db: Database,
+  userId: string,
+  parseFields: (previous: Profile) => ProfileFields,
+): Promise<Profile> {
+  return db.runTransaction(async (transaction) => {
+    await lockUser(transaction, userId);
+    const previous = await getProfile(transaction, userId);
+    const fields = parseFields(previous);
+    await transaction.query(sql`UPDATE users SET ${buildAssignments(fields)} WHERE id = ${userId}`);
+    return { ...previous, ...fields };
+  });
+}
+
+/** Foreign keys cascade to every row that the user owns. */
+export async function deleteUser(db: Queryable, userId: string): Promise<void> {
+  await db.query(sql`DELETE FROM users WHERE id = ${userId}`);
+}

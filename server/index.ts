@@ -1,0 +1,15 @@
+import { parseConfig } from './config';
+import { createLogger } from './logger';
+import { startServer } from './start';
+
+const logger = createLogger('info');
+
+async function main(): Promise<void> {
+  const config = parseConfig(process.env);
+  await startServer({ config, logger, webDirectory: 'dist/web' });
+}
+
+main().catch((err: unknown) => {
+  logger.fatal({ err }, 'start-up failed');
+  process.exit(1);
+});

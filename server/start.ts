@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import closeWithGrace from 'close-with-grace';
+import type { Logger } from 'pino';
+import { createApp, type AppOptions } from './app';
+import { createPasswordHasher } from './auth/passwordHasher';
+import type { Config } from './config';
+import type { ServerContext } from './context';
+import { connectDatabase } from './db/database';
+import { migrateDatabase } from './db/migrate';
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
+interface StartOptions extends AppOptions {
+  config: Config;
+  logger: Logger;
+}
+
+/** Migrates and listens. On SIGINT or SIGTERM, finishes the requests in flight and exits. */
+export async function startServer(options: StartOptions): Promise<ServerContext> {
+  const { config, logger } = options;
+  await migrateDatabase(config.DATABASE_URL, logger);
+
+  const db = connectDatabase(config.DATABASE_URL, logger);
+  const passwordHasher = createPasswordHasher();
+  const context: ServerContext = { config, logger, db, passwordHasher };
+
+  const server = createServer(createApp(context, options));
+  await once(server.listen({ port: config.PORT, host: config.HOST }), 'listening');
+  logger.info({ address: server.address() }, 'listening');
+  logger.flush();
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
+    if (err) logger.fatal({ err }, 'uncaught error');
+    await once(server.close(), 'close');
+    await Promise.all([db.pool.end(), passwordHasher.close()]);
+    logger.info({ signal }, 'stopped');
+  });
+  return context;
+}
