@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
-
 import { useColors } from '@/contexts/theme';
 
 const COLUMN_X_POSITIONS = [72, 91, 110, 129, 148];

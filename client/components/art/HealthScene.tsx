@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
-
 import { useColors } from '@/contexts/theme';
 
 const NAIL_HOLES = [

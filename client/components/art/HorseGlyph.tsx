@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-
 import { Glyph, type GlyphProps } from './Glyph';
 
 export function HorseGlyph({ size, color }: GlyphProps): ReactElement {

@@ -1,8 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-
 import { useColors } from '@/contexts/theme';
-
 import { CalendarScene } from './CalendarScene';
 import { HealthScene } from './HealthScene';
 import { StableScene } from './StableScene';

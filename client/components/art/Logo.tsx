@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
-
 import { brandColors } from '@/constants/theme';
-
 import { horsePaths } from './horsePaths';
 
 interface LogoProps {

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
-
 import { useColors } from '@/contexts/theme';
-
 import { horsePaths } from './horsePaths';
 
 const PATHS = {

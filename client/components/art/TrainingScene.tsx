@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
-
 import { useColors } from '@/contexts/theme';
 
 const POLE_Y_POSITIONS = [76, 99, 122];

@@ -1,0 +1,46 @@
+import { Montserrat_400Regular } from '@expo-google-fonts/montserrat/400Regular';
+import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
+import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
+import Feather from '@react-native-vector-icons/feather/fonts/Feather.ttf';
+import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorScreen } from '@/components/feedback/ErrorScreen';
+import { KeyboardProvider } from '@/components/forms/keyboard';
+import { ClockProvider } from '@/contexts/clock';
+import { ServicesContext } from '@/contexts/services';
+import { SessionProvider } from '@/contexts/session';
+import { useColors } from '@/contexts/theme';
+import { connectDeviceEvents } from '@/lib/deviceEvents';
+import { SessionSwitch } from '@/navigation/SessionSwitch';
+import type { Services } from '@/types/services';
+
+const FONT_FILES = { Montserrat_400Regular, Montserrat_600SemiBold, Montserrat_700Bold, Feather };
+
+void preventAutoHideAsync();
+connectDeviceEvents();
+
+export function App({ services }: { services: Services }): ReactElement {
+  const backgroundColor = useColors().background;
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+
+  return (
+    <ErrorBoundary FallbackComponent={ErrorScreen}>
+      <StatusBar style="auto" />
+      <SafeAreaProvider style={{ backgroundColor }}>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <ClockProvider>
+              <SessionProvider>
+                {(areFontsLoaded || fontError) && <SessionSwitch />}
+              </SessionProvider>
+            </ClockProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </ErrorBoundary>
+  );
+}

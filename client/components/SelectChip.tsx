@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useDialog } from '@/contexts/dialog';
+import type { IconName } from '@/types/icons';
+import { Chip } from './Chip';
+import type { ChoiceProps } from './ChoiceChips';
+
+interface SelectChipProps<Value> extends ChoiceProps<Value> {
+  icon?: IconName;
+}
+
+/** Shows the current choice, and opens a dialog with all of them. */
+export function SelectChip<Value>({
+  label,
+  icon,
+  choices,
+  value,
+  onChange,
+}: SelectChipProps<Value>): ReactElement {
+  const showDialog = useDialog();
+  const selectedLabel = choices.find((choice) => choice.value === value)?.label ?? label;
+
+  function showChoices(): void {
+    showDialog({
+      title: label,
+      actions: choices.map((choice) => ({
+        label: choice.label,
+        icon: choice.value === value ? 'check' : undefined,
+        variant: choice.value === value ? 'primary' : 'secondary',
+        onPress: () => onChange(choice.value),
+      })),
+    });
+  }
+
+  return (
+    <Chip
+      aria-label={`${label}: ${selectedLabel}`}
+      label={selectedLabel}
+      icon={icon}
+      trailingIcon="chevron-down"
+      isSelected={value !== undefined}
+      onPress={showChoices}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { VStack } from '../Stack';
+import { Text } from '../Text';
+
+interface DetailHeaderProps {
+  art: ReactNode;
+  title: string;
+  subtitle: string;
+}
+
+export function DetailHeader({ art, title, subtitle }: DetailHeaderProps): ReactElement {
+  return (
+    <VStack gap="md">
+      <View style={styles.art}>{art}</View>
+      <VStack gap="xs">
+        <Text role="heading" aria-level={2} variant="title" align="center">
+          {title}
+        </Text>
+        <Text color="muted" align="center">
+          {subtitle}
+        </Text>
+      </VStack>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  art: { alignItems: 'center' },
+});

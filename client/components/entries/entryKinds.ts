@@ -1,0 +1,20 @@
+import type { ColorName } from '@/constants/theme';
+import type { IconName } from '@/types/icons';
+import type { EntryFormRoute } from '@/types/routes';
+
+interface EntryKindStyle {
+  icon: IconName;
+  color: ColorName;
+  addLabel: string;
+  formRoute: EntryFormRoute;
+}
+
+export const ENTRY_KINDS = {
+  training: {
+    icon: 'activity',
+    color: 'training',
+    addLabel: 'Log training',
+    formRoute: 'TrainingSessionForm',
+  },
+  health: { icon: 'heart', color: 'health', addLabel: 'Log health', formRoute: 'HealthRecordForm' },
+} satisfies Record<string, EntryKindStyle>;

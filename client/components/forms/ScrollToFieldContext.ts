@@ -1,0 +1,6 @@
+import { createContext } from 'react';
+import type { View } from 'react-native';
+
+export const ScrollToFieldContext = createContext<((field: View | null) => void) | undefined>(
+  undefined,
+);

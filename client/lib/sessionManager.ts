@@ -1,0 +1,100 @@
+import type { ApiRequest, SendRequest } from '@/types/apiClient';
+import type { Services } from '@/types/services';
+import type { AuthResponse, Profile } from '@domain/account';
+import { hasStatus } from './apiError';
+import { accountStorage, clearAccountData, createUserStorage, type JsonStorage } from './storage';
+
+export interface Session {
+  token: string;
+  /** The profile as last stored, which lets the app start without a network. */
+  storedProfile: Profile;
+  storage: JsonStorage;
+  /** Adds the token. A 401 ends the session. */
+  sendRequest: SendRequest;
+  storeProfile(profile: Profile): Promise<void>;
+  /** Removes the account from this device. It sends no request. */
+  end(): Promise<void>;
+}
+
+/** What remains on the device after a 401, until the next sign-in. */
+export interface ExpiredSession {
+  userId: string;
+  email: string;
+}
+
+export type SessionState =
+  | { status: 'loading' }
+  | { status: 'signedOut'; expiredSession: ExpiredSession | undefined }
+  | { status: 'signedIn'; session: Session };
+
+const PROFILE_KEY = 'profile';
+const EXPIRED_SESSION_KEY = 'expiredSession';
+
+export class SessionManager {
+  constructor(
+    private readonly services: Services,
+    private readonly onStateChange: (state: SessionState) => void,
+  ) {}
+
+  async restore(): Promise<void> {
+    const [token, profile] = await Promise.all([
+      this.services.tokenStore.read(),
+      accountStorage.read<Profile>(PROFILE_KEY),
+    ]);
+    if (token && profile) {
+      this.activate({ token, profile });
+    } else {
+      // Completes an interrupted sign-out, and drops a keychain token that survived a reinstall.
+      await this.clearDevice(await accountStorage.read<ExpiredSession>(EXPIRED_SESSION_KEY));
+    }
+  }
+
+  async start(auth: AuthResponse): Promise<void> {
+    await clearAccountData();
+    await this.services.tokenStore.write(auth.token);
+    await accountStorage.write(PROFILE_KEY, auth.profile);
+    this.activate(auth);
+  }
+
+  private activate({ token, profile }: AuthResponse): void {
+    const { apiClient, tokenStore } = this.services;
+    const lifetime = new AbortController();
+
+    const endSession = async (expiredSession?: ExpiredSession): Promise<void> => {
+      if (lifetime.signal.aborted) return;
+      lifetime.abort();
+      // Another browser tab may have replaced the stored session already.
+      const isCurrent = (await tokenStore.read()) === token;
+      await (isCurrent ? this.clearDevice(expiredSession) : this.restore());
+    };
+
+    const session: Session = {
+      token,
+      storedProfile: profile,
+      storage: createUserStorage(profile.id, lifetime.signal),
+      async sendRequest<Body>(request: ApiRequest) {
+        try {
+          return await apiClient.sendRequest<Body>({ ...request, token });
+        } catch (error) {
+          if (hasStatus(error, 401)) {
+            await endSession({ userId: profile.id, email: session.storedProfile.email });
+          }
+          throw error;
+        }
+      },
+      async storeProfile(latestProfile) {
+        session.storedProfile = latestProfile;
+        if (!lifetime.signal.aborted) await accountStorage.write(PROFILE_KEY, latestProfile);
+      },
+      end: () => endSession(),
+    };
+    this.onStateChange({ status: 'signedIn', session });
+  }
+
+  private async clearDevice(expiredSession: ExpiredSession | undefined): Promise<void> {
+    // One failed step must not block the others. The next launch repeats all of them.
+    await Promise.allSettled([this.services.tokenStore.clear(), clearAccountData()]);
+    if (expiredSession) await accountStorage.write(EXPIRED_SESSION_KEY, expiredSession);
+    this.onStateChange({ status: 'signedOut', expiredSession });
+  }
+}

@@ -1,0 +1,78 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { HealthRecordDetailScreen } from '@/screens/health/HealthRecordDetailScreen';
+import { HealthRecordFormScreen } from '@/screens/health/HealthRecordFormScreen';
+import { HorseDetailScreen } from '@/screens/horses/HorseDetailScreen';
+import { HorseFormScreen } from '@/screens/horses/HorseFormScreen';
+import { DisplayNameScreen } from '@/screens/settings/DisplayNameScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { SessionDetailScreen } from '@/screens/training/SessionDetailScreen';
+import { SessionFormScreen } from '@/screens/training/SessionFormScreen';
+import type { AppRoutes } from '@/types/routes';
+import { TabNavigator } from './TabNavigator';
+
+const { Navigator, Screen } = createNativeStackNavigator<AppRoutes>();
+
+const screenOptions: NativeStackNavigationOptions = {
+  headerShadowVisible: false,
+  headerTitleAlign: 'center',
+  headerBackButtonDisplayMode: 'minimal',
+  // The iOS back menu pops several screens natively, past the unsaved-changes guard.
+  headerBackButtonMenuEnabled: false,
+  // From iOS 26 a swipe anywhere goes back, which conflicts with dragging the rating slider.
+  fullScreenGestureEnabled: false,
+};
+
+function buildFormOptions(
+  createTitle: string,
+  editTitle: string,
+): (props: { route: { params?: { id?: string } } }) => NativeStackNavigationOptions {
+  return ({ route }) => ({ title: route.params?.id ? editTitle : createTitle });
+}
+
+export function AppStack(): ReactElement {
+  return (
+    <Navigator screenOptions={screenOptions}>
+      <Screen
+        name="Tabs"
+        component={TabNavigator}
+        options={{ headerShown: false, title: 'Home' }}
+      />
+      <Screen name="HorseDetail" component={HorseDetailScreen} options={{ title: 'Horse' }} />
+      <Screen
+        name="HorseForm"
+        component={HorseFormScreen}
+        options={buildFormOptions('Add Horse', 'Edit Horse')}
+      />
+      <Screen
+        name="HealthRecordDetail"
+        component={HealthRecordDetailScreen}
+        options={{ title: 'Health Record' }}
+      />
+      <Screen
+        name="HealthRecordForm"
+        component={HealthRecordFormScreen}
+        options={buildFormOptions('Log Health', 'Edit Record')}
+      />
+      <Screen
+        name="TrainingSessionDetail"
+        component={SessionDetailScreen}
+        options={{ title: 'Session' }}
+      />
+      <Screen
+        name="TrainingSessionForm"
+        component={SessionFormScreen}
+        options={buildFormOptions('Log Training', 'Edit Session')}
+      />
+      <Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
+      <Screen
+        name="DisplayName"
+        component={DisplayNameScreen}
+        options={{ title: 'Display Name' }}
+      />
+    </Navigator>
+  );
+}

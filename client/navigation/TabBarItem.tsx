@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { radii, sizes, spacing, toTint } from '@/constants/theme';
+import { useColors } from '@/contexts/theme';
+import type { IconName } from '@/types/icons';
+
+interface TabBarItemProps {
+  icon: IconName;
+  label: string;
+  isSelected: boolean;
+  isSidebar: boolean;
+  onPress(): void;
+}
+
+export function TabBarItem({
+  icon,
+  label,
+  isSelected,
+  isSidebar,
+  onPress,
+}: TabBarItemProps): ReactElement {
+  const colors = useColors();
+  const color = isSelected ? 'primary' : 'muted';
+  const highlight = isSelected && { backgroundColor: toTint(colors.primary) };
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={isSidebar ? [styles.sidebarItem, highlight] : styles.bottomItem}
+    >
+      <View style={[styles.icon, !isSidebar && highlight]}>
+        <Icon name={icon} color={color} size={22} />
+      </View>
+      <Text
+        variant="label"
+        color={color}
+        allowFontScaling={isSidebar}
+        style={!isSidebar && styles.bottomLabel}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottomItem: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  bottomLabel: { fontSize: 10.5, lineHeight: 14 },
+  sidebarItem: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  icon: {
+    width: 50,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 15,
+  },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Illustration } from '@/components/art/Illustration';
+import { QuickActions } from '@/components/entries/QuickActions';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryView } from '@/components/feedback/QueryView';
+import { IconButton } from '@/components/IconButton';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { TabScreen } from '@/components/layout/TabScreen';
+import { useNow } from '@/contexts/clock';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useHorseList } from '@/hooks/useHorses';
+import { useProfile } from '@/hooks/useProfile';
+import { formatGreeting } from '@/lib/format/text';
+
+export function DashboardScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const { displayName } = useProfile();
+  const { query } = useHorseList();
+  const now = useNow();
+
+  return (
+    <TabScreen
+      overline={`${formatGreeting(now)},`}
+      title={displayName}
+      headerActions={
+        <IconButton
+          isFilled
+          icon="settings"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      <QueryView query={query}>
+        {(horses) => (
+          <ScrollScreen>
+            {horses.length === 0 ? (
+              <EmptyState
+                art={<Illustration name="horses" />}
+                title="Welcome to Trotwell"
+                message="Care, training and what’s due next all start with your horse."
+                action={{
+                  label: 'Add a horse to get started',
+                  onPress: () => navigation.navigate('HorseForm'),
+                }}
+              />
+            ) : (
+              <QuickActions />
+            )}
+          </ScrollScreen>
+        )}
+      </QueryView>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/Card';
+import { HEALTH_TYPE_ICONS } from '@/components/entries/typeIcons';
+import { IconBadge } from '@/components/IconBadge';
+import { ListRow } from '@/components/ListRow';
+import { RatingBadge } from '@/components/RatingBadge';
+import { Tag } from '@/components/Tag';
+import { useToday } from '@/contexts/clock';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatRelativeDay, formatShortDay } from '@/lib/format/dates';
+import { joinDetails } from '@/lib/format/text';
+import { HEALTH_TYPE_LABELS, type HealthRecord } from '@domain/healthRecord';
+
+interface HealthRecordRowProps {
+  record: HealthRecord;
+  horseName: string | undefined;
+}
+
+export function HealthRecordRow({ record, horseName }: HealthRecordRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const { id, type, title, date, rating, followUpDate } = record;
+
+  return (
+    <Card isFlush>
+      <ListRow
+        leading={<IconBadge icon={HEALTH_TYPE_ICONS[type]} color="health" />}
+        title={title}
+        subtitle={joinDetails(horseName, HEALTH_TYPE_LABELS[type], formatRelativeDay(date, today))}
+        trailing={<RatingBadge rating={rating} />}
+        onPress={() => navigation.navigate('HealthRecordDetail', { id })}
+      >
+        {followUpDate && (
+          <Tag icon="bell" color="muted" label={formatShortDay(followUpDate, today)} />
+        )}
+      </ListRow>
+    </Card>
+  );
+}

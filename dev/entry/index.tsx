@@ -1,0 +1,10 @@
+import { App } from '@/App';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createPhoneServices } from '../../platform/phoneServices';
+
+// The API runs on the machine that served the bundle.
+const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+const services = createPhoneServices(`http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`);
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,9 @@
+import { App } from '@/App';
+import { registerRootComponent } from 'expo';
+import { createBrowserServices } from '../../platform/browserServices';
+
+// The port is unset when the API server itself serves an export of this entry.
+const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? location.port;
+const services = createBrowserServices(`http://${location.hostname}:${apiPort}`);
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,35 @@
+import { create as createAxios, isAxiosError } from 'axios';
+import { ApiError } from '@/lib/apiError';
+import type { ApiClient, ApiRequest } from '@/types/apiClient';
+import type { ErrorBody } from '@domain/errors';
+
+const REQUEST_TIMEOUT_MS = 12_000;
+
+export function createAxiosApiClient(baseUrl: string): ApiClient {
+  const http = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
+
+  async function sendRequest<Body>({
+    method,
+    path,
+    query,
+    body,
+    token,
+  }: ApiRequest): Promise<Body> {
+    try {
+      const response = await http.request<Body>({
+        method,
+        url: path,
+        params: query,
+        data: body,
+        headers: token ? { Authorization: `Bearer ${token}` } : {},
+      });
+      return response.data;
+    } catch (error) {
+      if (!isAxiosError<ErrorBody>(error)) throw error;
+      // An AxiosError holds the token and the request body, so it must not leave this module.
+      throw new ApiError(error.response?.status || null, error.response?.data);
+    }
+  }
+
+  return { sendRequest };
+}
