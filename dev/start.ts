@@ -39,7 +39,6 @@ async function main(): Promise<void> {
   const context = await startServer({
     config,
     logger: createLogger('warn'),
-    webDirectory: 'dist/web',
     corsHandler: cors({ origin: new RegExp(`:${expoPort}$`) }),
   });
   const hasDemoAccount = await seedDemoAccount(context);

@@ -20,8 +20,6 @@ import { createMeRouter } from './routes/me';
 import { createWebAppRouter } from './routes/webApp';
 
 export interface AppOptions {
-  /** The output directory of `expo export --platform web`. */
-  webDirectory: string;
   /** Omitted in production, where the web app and the API share an origin. */
   corsHandler?: RequestHandler;
 }
@@ -54,7 +52,7 @@ export function createApp(context: ServerContext, options: AppOptions): Express 
   if (options.corsHandler) app.use(options.corsHandler);
 
   app.get('/', (_request, response) => response.redirect('/app'));
-  app.use('/app', createWebAppRouter(options.webDirectory));
+  app.use('/app', createWebAppRouter(config.WEB_DIRECTORY));
 
   app.use(disableCaching);
   app.get('/healthz', async (_request, response) => {

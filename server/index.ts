@@ -6,7 +6,7 @@ const logger = createLogger('info');
 
 async function main(): Promise<void> {
   const config = parseConfig(process.env);
-  await startServer({ config, logger, webDirectory: 'dist/web' });
+  await startServer({ config, logger });
 }
 
 main().catch((err: unknown) => {

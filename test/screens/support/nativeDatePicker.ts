@@ -1,0 +1,3 @@
+export const openAndroidPicker = jest.fn();
+
+export default { open: openAndroidPicker, dismiss: jest.fn() };
