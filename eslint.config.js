@@ -28,7 +28,7 @@ const restrictedZones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['dist', '**/.expo', 'test-results'] },
+  { ignores: ['**/dist', '**/.expo', 'test-results'] },
   expoConfig,
   prettierConfig,
   {

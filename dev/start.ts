@@ -6,6 +6,7 @@ import { createLogger } from '../server/logger';
 import { startServer } from '../server/start';
 import { DEMO_LOGIN, seedDemoAccount } from './demo/seed';
 import { createDatabaseIfMissing, getDatabaseUrl } from './postgres';
+import { printingMailer } from './standIns/printingMailer';
 
 /** Runs Expo as a child process. When either process exits, so does the other. */
 function startExpo(expoPort: number, apiPort: number): void {
@@ -39,6 +40,7 @@ async function main(): Promise<void> {
   const context = await startServer({
     config,
     logger: createLogger('warn'),
+    mailer: printingMailer,
     corsHandler: cors({ origin: new RegExp(`:${expoPort}$`) }),
   });
   const hasDemoAccount = await seedDemoAccount(context);

@@ -4,23 +4,21 @@ import type { ApiClient, ApiRequest } from '@/types/apiClient';
 import type { ErrorBody } from '@domain/errors';
 
 const REQUEST_TIMEOUT_MS = 12_000;
+const FILE_TRANSFER_TIMEOUT_MS = 90_000;
 
 export function createAxiosApiClient(baseUrl: string): ApiClient {
-  const http = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
+  const http = createAxios({ baseURL: baseUrl });
 
-  async function sendRequest<Body>({
-    method,
-    path,
-    query,
-    body,
-    token,
-  }: ApiRequest): Promise<Body> {
+  async function sendRequest<Body>(request: ApiRequest): Promise<Body> {
+    const { method, path, query, body, token, isDownload } = request;
     try {
       const response = await http.request<Body>({
         method,
         url: path,
         params: query,
         data: body,
+        responseType: isDownload ? 'arraybuffer' : undefined,
+        timeout: isDownload ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
         headers: token ? { Authorization: `Bearer ${token}` } : {},
       });
       return response.data;
@@ -31,5 +29,5 @@ export function createAxiosApiClient(baseUrl: string): ApiClient {
     }
   }
 
-  return { sendRequest };
+  return { baseUrl, sendRequest };
 }

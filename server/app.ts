@@ -16,7 +16,9 @@ import { getAddressKey, getCallerKey, limitRequestsPerMinute } from './http/rate
 import { logRequests } from './http/requestLog';
 import { createAuthRouter } from './routes/auth';
 import { createCollectionRouter } from './routes/collection';
+import { createLegalPagesRouter } from './routes/legalPages';
 import { createMeRouter } from './routes/me';
+import { createPasswordRouter } from './routes/passwords';
 import { createWebAppRouter } from './routes/webApp';
 
 export interface AppOptions {
@@ -54,6 +56,8 @@ export function createApp(context: ServerContext, options: AppOptions): Express 
   app.get('/', (_request, response) => response.redirect('/app'));
   app.use('/app', createWebAppRouter(config.WEB_DIRECTORY));
 
+  app.use(createLegalPagesRouter(config.SUPPORT_EMAIL));
+
   app.use(disableCaching);
   app.get('/healthz', async (_request, response) => {
     await db.query(sql`SELECT 1`);
@@ -62,12 +66,12 @@ export function createApp(context: ServerContext, options: AppOptions): Express 
 
   app.use(identifyCaller(db), limitRequestsPerMinute(config.RATE_LIMIT_PER_MINUTE, getCallerKey));
   app.post(
-    ['/auth/signup', '/auth/signin'],
+    ['/auth/signup', '/auth/signin', '/auth/password', '/auth/forgot', '/auth/reset'],
     limitRequestsPerMinute(config.AUTH_RATE_LIMIT_PER_MINUTE, getAddressKey),
   );
   app.use(json({ limit: '64kb', strict: false }));
 
-  app.use('/auth', createAuthRouter(context));
+  app.use('/auth', createAuthRouter(context), createPasswordRouter(context));
   app.use('/me', createMeRouter(context));
   app.use('/horses', createCollectionRouter(db, horseCollection, horseStore));
   app.use('/health-records', createCollectionRouter(db, healthRecordCollection, healthRecordStore));

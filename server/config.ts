@@ -9,15 +9,25 @@ const trustProxySchema = z.union([
   z.string(),
 ]);
 
-const configSchema = z.object({
-  DATABASE_URL: z.string(DATABASE_URL_MESSAGE).regex(/^postgres(ql)?:\/\//, DATABASE_URL_MESSAGE),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  HOST: z.string().optional(),
-  WEB_DIRECTORY: z.string().default('dist/web'),
-  TRUST_PROXY: trustProxySchema.default('loopback'),
-  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(1200),
-  AUTH_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(30),
-});
+const configSchema = z
+  .object({
+    DATABASE_URL: z.string(DATABASE_URL_MESSAGE).regex(/^postgres(ql)?:\/\//, DATABASE_URL_MESSAGE),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    HOST: z.string().optional(),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' })
+      .optional(),
+    MAIL_FROM: z.string().optional(),
+    SUPPORT_EMAIL: z.email().optional(),
+    WEB_DIRECTORY: z.string().default('dist/web'),
+    TRUST_PROXY: trustProxySchema.default('loopback'),
+    RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(1200),
+    AUTH_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(30),
+  })
+  .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    error: 'is required when SMTP_URL is set',
+  });
 
 export type Config = z.output<typeof configSchema>;
 

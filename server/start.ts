@@ -1,29 +1,28 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import closeWithGrace from 'close-with-grace';
-import type { Logger } from 'pino';
 import { createApp, type AppOptions } from './app';
+import { AttemptLimiter } from './auth/attemptLimiter';
 import { createPasswordHasher } from './auth/passwordHasher';
-import type { Config } from './config';
+import { BackgroundTasks } from './backgroundTasks';
 import type { ServerContext } from './context';
 import { connectDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
-interface StartOptions extends AppOptions {
-  config: Config;
-  logger: Logger;
-}
+type StartOptions = AppOptions & Pick<ServerContext, 'config' | 'logger' | 'mailer'>;
 
 /** Migrates and listens. On SIGINT or SIGTERM, finishes the requests in flight and exits. */
 export async function startServer(options: StartOptions): Promise<ServerContext> {
-  const { config, logger } = options;
+  const { config, logger, mailer } = options;
   await migrateDatabase(config.DATABASE_URL, logger);
 
   const db = connectDatabase(config.DATABASE_URL, logger);
   const passwordHasher = createPasswordHasher();
-  const context: ServerContext = { config, logger, db, passwordHasher };
+  const attemptLimiter = new AttemptLimiter(db);
+  const backgroundTasks = new BackgroundTasks(logger);
+  const context = { config, logger, mailer, db, passwordHasher, attemptLimiter, backgroundTasks };
 
   const server = createServer(createApp(context, options));
   await once(server.listen({ port: config.PORT, host: config.HOST }), 'listening');
@@ -33,6 +32,7 @@ export async function startServer(options: StartOptions): Promise<ServerContext>
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
     if (err) logger.fatal({ err }, 'uncaught error');
     await once(server.close(), 'close');
+    await backgroundTasks.waitUntilIdle();
     await Promise.all([db.pool.end(), passwordHasher.close()]);
     logger.info({ signal }, 'stopped');
   });

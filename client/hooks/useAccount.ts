@@ -1,8 +1,12 @@
 import { noop } from '@tanstack/react-query';
 import { useSession } from '@/contexts/session';
+import type { ChangePasswordFields } from '@domain/credentials';
 
 interface Account {
   signOut(): Promise<void>;
+  signOutOtherDevices(): Promise<void>;
+  changePassword(fields: ChangePasswordFields): Promise<void>;
+  deleteAccount(): Promise<void>;
 }
 
 export function useAccount(): Account {
@@ -12,6 +16,12 @@ export function useAccount(): Account {
     async signOut() {
       // Signing out must work offline, so the result of revoking the token is ignored.
       sendRequest({ method: 'POST', path: '/auth/signout' }).catch(noop);
+      await endSession();
+    },
+    signOutOtherDevices: () => sendRequest({ method: 'POST', path: '/auth/signout-others' }),
+    changePassword: (body) => sendRequest({ method: 'POST', path: '/auth/password', body }),
+    async deleteAccount() {
+      await sendRequest({ method: 'DELETE', path: '/me' });
       await endSession();
     },
   };

@@ -1,10 +1,13 @@
 import { useServices } from '@/contexts/services';
 import { useSessionManager } from '@/contexts/session';
-import type { AuthResponse, SignInFields, SignUpFields } from '@domain/account';
+import type { ResetPasswordFields, SignInFields, SignUpFields } from '@domain/credentials';
+import type { AuthResponse } from '@domain/profile';
 
 interface Authentication {
   signIn(fields: SignInFields): Promise<void>;
   signUp(fields: SignUpFields): Promise<void>;
+  requestResetCode(email: string): Promise<void>;
+  resetPassword(fields: ResetPasswordFields): Promise<void>;
 }
 
 /** The requests that a signed-out user can make. */
@@ -20,5 +23,8 @@ export function useAuthentication(): Authentication {
   return {
     signIn: (fields) => startSession('/auth/signin', fields),
     signUp: (fields) => startSession('/auth/signup', fields),
+    requestResetCode: (email) =>
+      apiClient.sendRequest({ method: 'POST', path: '/auth/forgot', body: { email } }),
+    resetPassword: (fields) => startSession('/auth/reset', fields),
   };
 }

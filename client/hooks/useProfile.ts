@@ -1,7 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '@/contexts/session';
-import { PROFILE_KEY } from '@/lib/cache/queryKeys';
-import type { Profile, ProfileFields } from '@domain/account';
+import { UNPERSISTED } from '@/lib/cache/queryKeys';
+import type { Profile, ProfileFields } from '@domain/profile';
+
+const PROFILE_KEY = [UNPERSISTED, 'profile'];
 
 export function useProfile(): Profile {
   const { sendRequest, storedProfile, storeProfile } = useSession();
@@ -27,4 +29,23 @@ export function useUpdateProfile(): (changes: Partial<ProfileFields>) => Promise
     await storeProfile(profile);
     queryClient.setQueryData(PROFILE_KEY, profile);
   };
+}
+
+/** Returns an updater for changes that depend on the server's current profile, not the cached one. */
+export function useUpdateLatestProfile(): (
+  buildChanges: (latestProfile: Profile) => Partial<ProfileFields>,
+) => Promise<void> {
+  const { sendRequest } = useSession();
+  const updateProfile = useUpdateProfile();
+  return async (buildChanges) =>
+    updateProfile(buildChanges(await sendRequest<Profile>({ method: 'GET', path: '/me' })));
+}
+
+export function useCompleteOnboarding(): () => Promise<void> {
+  const updateLatestProfile = useUpdateLatestProfile();
+  // `onboardedAt` is immutable, and a request whose response was lost may have set it.
+  return () =>
+    updateLatestProfile(({ onboardedAt }) => ({
+      onboardedAt: onboardedAt ?? new Date().toISOString(),
+    }));
 }

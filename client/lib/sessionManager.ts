@@ -1,17 +1,22 @@
 import type { ApiRequest, SendRequest } from '@/types/apiClient';
+import type { StackRoute } from '@/types/routes';
 import type { Services } from '@/types/services';
-import type { AuthResponse, Profile } from '@domain/account';
+import type { AuthResponse, Profile } from '@domain/profile';
 import { hasStatus } from './apiError';
+import { deleteSharedFiles } from './sharing';
 import { accountStorage, clearAccountData, createUserStorage, type JsonStorage } from './storage';
 
 export interface Session {
   token: string;
   /** The profile as last stored, which lets the app start without a network. */
   storedProfile: Profile;
+  /** The screen that this user was on when the previous session expired. */
+  resumeRoute: StackRoute | undefined;
   storage: JsonStorage;
   /** Adds the token. A 401 ends the session. */
   sendRequest: SendRequest;
   storeProfile(profile: Profile): Promise<void>;
+  trackRoute(route: StackRoute | undefined): void;
   /** Removes the account from this device. It sends no request. */
   end(): Promise<void>;
 }
@@ -20,6 +25,7 @@ export interface Session {
 export interface ExpiredSession {
   userId: string;
   email: string;
+  route: StackRoute | undefined;
 }
 
 export type SessionState =
@@ -50,15 +56,18 @@ export class SessionManager {
   }
 
   async start(auth: AuthResponse): Promise<void> {
+    const expiredSession = await accountStorage.read<ExpiredSession>(EXPIRED_SESSION_KEY);
+    const isSameUser = expiredSession?.userId === auth.profile.id;
     await clearAccountData();
     await this.services.tokenStore.write(auth.token);
     await accountStorage.write(PROFILE_KEY, auth.profile);
-    this.activate(auth);
+    this.activate(auth, isSameUser ? expiredSession.route : undefined);
   }
 
-  private activate({ token, profile }: AuthResponse): void {
+  private activate({ token, profile }: AuthResponse, resumeRoute?: StackRoute): void {
     const { apiClient, tokenStore } = this.services;
     const lifetime = new AbortController();
+    let currentRoute = resumeRoute;
 
     const endSession = async (expiredSession?: ExpiredSession): Promise<void> => {
       if (lifetime.signal.aborted) return;
@@ -71,13 +80,15 @@ export class SessionManager {
     const session: Session = {
       token,
       storedProfile: profile,
+      resumeRoute,
       storage: createUserStorage(profile.id, lifetime.signal),
       async sendRequest<Body>(request: ApiRequest) {
         try {
           return await apiClient.sendRequest<Body>({ ...request, token });
         } catch (error) {
           if (hasStatus(error, 401)) {
-            await endSession({ userId: profile.id, email: session.storedProfile.email });
+            const { id: userId, email } = session.storedProfile;
+            await endSession({ userId, email, route: currentRoute });
           }
           throw error;
         }
@@ -86,6 +97,9 @@ export class SessionManager {
         session.storedProfile = latestProfile;
         if (!lifetime.signal.aborted) await accountStorage.write(PROFILE_KEY, latestProfile);
       },
+      trackRoute(route) {
+        currentRoute = route;
+      },
       end: () => endSession(),
     };
     this.onStateChange({ status: 'signedIn', session });
@@ -93,7 +107,11 @@ export class SessionManager {
 
   private async clearDevice(expiredSession: ExpiredSession | undefined): Promise<void> {
     // One failed step must not block the others. The next launch repeats all of them.
-    await Promise.allSettled([this.services.tokenStore.clear(), clearAccountData()]);
+    await Promise.allSettled([
+      this.services.tokenStore.clear(),
+      clearAccountData(),
+      deleteSharedFiles(),
+    ]);
     if (expiredSession) await accountStorage.write(EXPIRED_SESSION_KEY, expiredSession);
     this.onStateChange({ status: 'signedOut', expiredSession });
   }

@@ -36,6 +36,9 @@ function createJsonStorage(prefix: string, signal?: AbortSignal): JsonStorage {
   };
 }
 
+/** Holds facts about the device, none of them personal. It survives a sign-out. */
+export const deviceStorage = createJsonStorage('');
+
 /** Identifies the account that uses this device. Cleared at sign-out. */
 export const accountStorage = createJsonStorage(ACCOUNT_PREFIX);
 

@@ -7,7 +7,11 @@ import { HealthRecordDetailScreen } from '@/screens/health/HealthRecordDetailScr
 import { HealthRecordFormScreen } from '@/screens/health/HealthRecordFormScreen';
 import { HorseDetailScreen } from '@/screens/horses/HorseDetailScreen';
 import { HorseFormScreen } from '@/screens/horses/HorseFormScreen';
-import { DisplayNameScreen } from '@/screens/settings/DisplayNameScreen';
+import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
+import { ContactDetailsScreen } from '@/screens/settings/ContactDetailsScreen';
+import { ContactFormScreen } from '@/screens/settings/ContactFormScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { ProfileFormScreen } from '@/screens/settings/ProfileFormScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SessionDetailScreen } from '@/screens/training/SessionDetailScreen';
 import { SessionFormScreen } from '@/screens/training/SessionFormScreen';
@@ -69,9 +73,29 @@ export function AppStack(): ReactElement {
       />
       <Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
       <Screen
-        name="DisplayName"
-        component={DisplayNameScreen}
-        options={{ title: 'Display Name' }}
+        name="ProfileForm"
+        component={ProfileFormScreen}
+        options={{ title: 'You and Your Yard' }}
+      />
+      <Screen
+        name="ContactDetails"
+        component={ContactDetailsScreen}
+        options={{ title: 'Contact Details' }}
+      />
+      <Screen
+        name="ContactForm"
+        component={ContactFormScreen}
+        options={{ title: 'Person to Call' }}
+      />
+      <Screen
+        name="ChangePassword"
+        component={ChangePasswordScreen}
+        options={{ title: 'Change Password' }}
+      />
+      <Screen
+        name="DeleteAccount"
+        component={DeleteAccountScreen}
+        options={{ title: 'Delete Account' }}
       />
     </Navigator>
   );

@@ -1,11 +1,23 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { DialogHost } from '@/components/feedback/DialogHost';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { HorseFilterProvider } from '@/contexts/horseFilter';
 import { QueryCacheProvider } from '@/contexts/queryCache';
-import { AppNavigationContainer } from './AppNavigationContainer';
-import { AppStack } from './AppStack';
-import { appLinking } from './linking';
+import { useSession } from '@/contexts/session';
+import { useProfile } from '@/hooks/useProfile';
+import { AppNavigator } from './AppNavigator';
+import { OnboardingNavigator } from './OnboardingNavigator';
+
+function OnboardingSwitch(): ReactElement {
+  const { resumeRoute } = useSession();
+  const isOnboarding = useProfile().onboardedAt === null;
+  const [hasStartedInOnboarding] = useState(isOnboarding);
+
+  if (isOnboarding) return <OnboardingNavigator />;
+  return (
+    <AppNavigator initialRoute={hasStartedInOnboarding ? { name: 'HorseForm' } : resumeRoute} />
+  );
+}
 
 /** Everything that holds a user's data in memory. It unmounts when the session ends. */
 export default function SignedInApp(): ReactElement {
@@ -14,9 +26,7 @@ export default function SignedInApp(): ReactElement {
       <HorseFilterProvider>
         <DialogHost>
           <ToastHost>
-            <AppNavigationContainer linking={appLinking}>
-              <AppStack />
-            </AppNavigationContainer>
+            <OnboardingSwitch />
           </ToastHost>
         </DialogHost>
       </HorseFilterProvider>

@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import type { AppRoutes, AuthRoutes } from '@/types/routes';
+import type { AppRoutes, AuthRoutes, OnboardingRoutes } from '@/types/routes';
 
 const prefixes = ['trotwell://'];
 // The server serves the web app under /app, so that no screen's URL collides with an API route.
@@ -10,7 +10,21 @@ export const authLinking: LinkingOptions<AuthRoutes> = {
   config: {
     path: BASE_PATH,
     initialRouteName: 'SignIn',
-    screens: { SignIn: 'sign-in', SignUp: 'sign-up' },
+    screens: {
+      SignIn: 'sign-in',
+      SignUp: 'sign-up',
+      ForgotPassword: 'forgot-password',
+      ResetPassword: 'reset-password',
+    },
+  },
+};
+
+export const onboardingLinking: LinkingOptions<OnboardingRoutes> = {
+  prefixes,
+  config: {
+    path: BASE_PATH,
+    initialRouteName: 'AboutYou',
+    screens: { AboutYou: 'welcome', Permission: 'welcome/reminders', FirstHorse: 'welcome/horse' },
   },
 };
 
@@ -30,7 +44,11 @@ export const appLinking: LinkingOptions<AppRoutes> = {
       TrainingSessionForm: 'training/form',
       TrainingSessionDetail: 'training/:id',
       Settings: 'settings',
-      DisplayName: 'settings/name',
+      ProfileForm: 'settings/profile',
+      ContactDetails: 'settings/contacts',
+      ContactForm: { path: 'settings/contacts/form', parse: { index: Number } },
+      ChangePassword: 'settings/password',
+      DeleteAccount: 'settings/delete-account',
     },
   },
 };

@@ -4,6 +4,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type AuthRoutes = {
   SignIn: undefined;
   SignUp: undefined;
+  ForgotPassword: { email?: string } | undefined;
+  ResetPassword: { email?: string } | undefined;
+};
+
+export type OnboardingRoutes = {
+  AboutYou: undefined;
+  Permission: undefined;
+  FirstHorse: undefined;
 };
 
 export type TabRoutes = {
@@ -25,8 +33,19 @@ export type AppRoutes = {
   TrainingSessionDetail: { id: string };
   TrainingSessionForm: EntryFormParams | undefined;
   Settings: undefined;
-  DisplayName: undefined;
+  ContactDetails: undefined;
+  ProfileForm: undefined;
+  ContactForm: { index?: number } | undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
 };
+
+export interface StackRoute {
+  name: string;
+  params?: object;
+}
+
+export type OnboardingScreenProps = NativeStackScreenProps<OnboardingRoutes>;
 
 export type EntryFormRoute = 'HealthRecordForm' | 'TrainingSessionForm';
 

@@ -1,4 +1,5 @@
 import type { ApiClient } from './apiClient';
+import type { Reminders } from './reminders';
 
 export interface TokenStore {
   read(): Promise<string | null>;
@@ -10,4 +11,6 @@ export interface TokenStore {
 export interface Services {
   apiClient: ApiClient;
   tokenStore: TokenStore;
+  /** Absent in a production browser, which cannot schedule notifications. */
+  reminders?: Reminders;
 }

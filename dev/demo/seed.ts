@@ -7,9 +7,10 @@ import { healthRecordStore } from '../../server/db/healthRecords';
 import { horseStore } from '../../server/db/horses';
 import type { Store } from '../../server/db/store';
 import { trainingSessionStore } from '../../server/db/trainingSessions';
-import { findCredentials, insertUser } from '../../server/db/users';
+import { findCredentials, insertUser, updateProfile } from '../../server/db/users';
 import { buildDemoHealthRecords } from './healthRecords';
 import { buildDemoHorses } from './horses';
+import { DEMO_CONTACT_DETAILS } from './profile';
 import { buildDemoSessions } from './trainingSessions';
 
 export const DEMO_LOGIN = { email: 'demo@trotwell.example', password: 'canter-on-home' };
@@ -24,6 +25,12 @@ export async function seedDemoAccount({ db, passwordHasher }: ServerContext): Pr
     displayName: 'Robin',
     passwordHash: await passwordHasher.hash(DEMO_LOGIN.password),
   });
+
+  await updateProfile(db, ownerId, (profile) => ({
+    ...profile,
+    ...DEMO_CONTACT_DETAILS,
+    onboardedAt: profile.createdAt,
+  }));
 
   // The stores are called directly, because the routes reject follow-up dates in the past.
   async function insertRows<Fields extends object, Row extends StoredRow & Fields>(

@@ -35,3 +35,13 @@ export async function verifyToken(db: Queryable, token: string): Promise<string 
 export async function revokeToken(db: Queryable, token: string): Promise<void> {
   await db.query(sql`DELETE FROM auth_tokens WHERE token_hash = ${hashToken(token)}`);
 }
+
+export async function revokeOtherTokens(
+  db: Queryable,
+  userId: string,
+  keptToken: string,
+): Promise<void> {
+  await db.query(
+    sql`DELETE FROM auth_tokens WHERE owner_id = ${userId} AND token_hash <> ${hashToken(keptToken)}`,
+  );
+}

@@ -4,6 +4,8 @@ import type { Database, Queryable } from './database';
 import { buildPageClauses, toPage, type SortOrder } from './paging';
 import { buildAssignments, buildInsertValues, buildSelectList, requireRow } from './statements';
 
+const BATCH_SIZE = 500;
+
 export interface RowKey {
   ownerId: string;
   id: string;
@@ -51,6 +53,20 @@ export class Store<Fields extends object, Row extends StoredRow & Fields> {
       WHERE owner_id = ${ownerId} ${this.definition.buildConditions(filters)}
       ${buildPageClauses(order, page)}`);
     return toPage(rows, order, page.limit);
+  }
+
+  /** Yields every matching row in non-empty batches, holding no connection between them. */
+  async *listInBatches(
+    db: Queryable,
+    ownerId: string,
+    filters: ListFilters = {},
+  ): AsyncGenerator<Row[]> {
+    let cursor: string | undefined;
+    do {
+      const page = await this.list(db, ownerId, filters, { limit: BATCH_SIZE, cursor });
+      if (page.items.length > 0) yield page.items;
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
   }
 
   async get(db: Queryable, key: RowKey): Promise<Row> {

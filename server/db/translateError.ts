@@ -1,5 +1,5 @@
 import { DatabaseError } from 'pg';
-import { EMAIL_IN_USE_MESSAGE } from '@domain/account';
+import { EMAIL_IN_USE_MESSAGE } from '@domain/credentials';
 import { UNKNOWN_HORSE_MESSAGE } from '@domain/fields';
 import { HttpError, UnauthorizedError, ValidationError } from '../errors';
 

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { profileSchema, type Profile, type ProfileFields } from '@domain/account';
+import { profileSchema, type Profile, type ProfileFields } from '@domain/profile';
 import type { Database, Queryable } from './database';
 import { buildAssignments, buildInsertValues, buildSelectList, requireRow } from './statements';
 
@@ -14,12 +14,7 @@ export interface Credentials {
   passwordHash: string;
 }
 
-const PROFILE_COLUMNS = buildSelectList([
-  'id',
-  'email',
-  ...Object.keys(profileSchema.shape),
-  'createdAt',
-]);
+const PROFILE_COLUMNS = buildSelectList(['id', ...Object.keys(profileSchema.shape), 'createdAt']);
 
 export async function insertUser(db: Queryable, user: NewUser): Promise<Profile> {
   const statement = sql`INSERT INTO users ${buildInsertValues(user)} RETURNING ${PROFILE_COLUMNS}`;
@@ -55,9 +50,19 @@ export function updateProfile(
     await lockUser(transaction, userId);
     const previous = await getProfile(transaction, userId);
     const fields = parseFields(previous);
-    await transaction.query(sql`UPDATE users SET ${buildAssignments(fields)} WHERE id = ${userId}`);
+    // pg would encode a JavaScript array as a PostgreSQL array instead of as JSON.
+    const assignments = buildAssignments({ ...fields, contacts: JSON.stringify(fields.contacts) });
+    await transaction.query(sql`UPDATE users SET ${assignments} WHERE id = ${userId}`);
     return { ...previous, ...fields };
   });
+}
+
+export async function setPasswordHash(
+  db: Queryable,
+  userId: string,
+  passwordHash: string,
+): Promise<void> {
+  await db.query(sql`UPDATE users SET password_hash = ${passwordHash} WHERE id = ${userId}`);
 }
 
 /** Foreign keys cascade to every row that the user owns. */

@@ -1,11 +1,13 @@
+import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
-import { profileSchema } from '@domain/account';
+import { buildProfileUpdateSchema } from '@domain/profile';
 import type { ServerContext } from '../context';
 import { deleteUser, getProfile, updateProfile } from '../db/users';
+import { generateAccountJson } from '../exports/accountJson';
 import { requireCaller } from '../http/authentication';
 import { parseInput, readBody } from '../http/input';
 
-export function createMeRouter({ db }: ServerContext): Router {
+export function createMeRouter({ db, attemptLimiter }: ServerContext): Router {
   const router = Router();
 
   router.get('/', async (_request, response) => {
@@ -17,14 +19,21 @@ export function createMeRouter({ db }: ServerContext): Router {
     const body = readBody(request);
     response.json(
       await updateProfile(db, userId, (previous) =>
-        parseInput(profileSchema, { ...previous, ...body }),
+        parseInput(buildProfileUpdateSchema(previous), { ...previous, ...body }),
       ),
     );
   });
 
   router.delete('/', async (_request, response) => {
-    await deleteUser(db, requireCaller(response).userId);
+    const { id, email } = await getProfile(db, requireCaller(response).userId);
+    await attemptLimiter.clearAll(email);
+    await deleteUser(db, id);
     response.status(204).end();
+  });
+
+  router.get('/export', async (_request, response) => {
+    const profile = await getProfile(db, requireCaller(response).userId);
+    await pipeline(generateAccountJson(db, profile), response.attachment('trotwell.json'));
   });
 
   return router;

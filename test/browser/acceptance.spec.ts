@@ -1,5 +1,24 @@
 import { expect, test } from './support/fixtures';
 
+test('check 2: sign-up leads through onboarding to Add Horse, and the Dashboard is empty until a horse is saved', async ({
+  app,
+}) => {
+  await app.signUp();
+  await app.pressButton('Next');
+  await app.pressButton('Not now');
+  await app.pressButton('Add my horse');
+  await expect(app.getText('Add Horse')).toBeVisible();
+
+  await app.goBack();
+  await app.pressButton('Add a horse to get started');
+  await app.fillField('Name', 'Fern');
+  await app.selectChip('Mare');
+  await app.saveForm();
+
+  await expect(app.getButton('Log training')).toBeVisible();
+  await expect(app.getButton('Add a horse to get started')).toBeHidden();
+});
+
 test('check 3: with no horses, Add on the Health tab routes to Add Horse', async ({
   app,
   user,

@@ -7,7 +7,10 @@ test('a new user logs care and training that only they can see', async ({
 }) => {
   await test.step('sign up and add a horse', async () => {
     await app.signUp();
-    await app.pressButton('Add a horse to get started');
+    await app.pressButton('Next');
+    await app.getText(/Reminders ring in the phone app/).waitFor();
+    await app.pressButton('Next');
+    await app.pressButton('Add my horse');
     await app.fillField('Name', 'Juniper');
     await app.selectChip('Mare');
     await app.saveForm();

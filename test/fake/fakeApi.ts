@@ -10,6 +10,7 @@ const cloneAsJson = (value) => JSON.parse(JSON.stringify(value));
 
 /** An in-memory API that can delay, fail or return 401. */
 export class FakeApi implements ApiClient {
+  readonly baseUrl = 'https://trotwell.example';
   readonly requests: ApiRequest[] = [];
   private readonly stubs = new Map<string, TestResponse>();
   private getFault: (request: ApiRequest) => Fault | undefined = () => undefined;

@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { ApiRequest } from '@/types/apiClient';
 import {
   EMAIL_IN_USE_MESSAGE,
-  profileSchema,
   signInSchema,
   signUpSchema,
   WRONG_CREDENTIALS_MESSAGE,
-  type Profile,
-} from '@domain/account';
+} from '@domain/credentials';
+import { buildProfileUpdateSchema, type Profile } from '@domain/profile';
 import type { TestResponse } from '../support/transport';
 import { FakeCollections } from './fakeCollections';
 import { parseOrReject } from './responses';
@@ -18,6 +17,19 @@ interface Account {
   tokens: Set<string | undefined>;
   collections: FakeCollections;
 }
+
+const EMAIL_IN_USE = {
+  status: 409,
+  body: { message: EMAIL_IN_USE_MESSAGE, fields: { email: EMAIL_IN_USE_MESSAGE } },
+};
+const PROFILE_DEFAULTS = {
+  onboardedAt: null,
+  phone: null,
+  address: null,
+  yardName: null,
+  yardAddress: null,
+  contacts: [],
+};
 
 /** The account routes. Any other request goes to the caller's collections. */
 export class FakeRoutes {
@@ -63,12 +75,9 @@ export class FakeRoutes {
 
   private signUp(body) {
     const { password, ...fields } = parseOrReject(signUpSchema, body);
-    if (this.findAccount(fields.email)) {
-      const message = EMAIL_IN_USE_MESSAGE;
-      return { status: 409, body: { message, fields: { email: message } } };
-    }
+    if (this.findAccount(fields.email)) return EMAIL_IN_USE;
     const id = randomUUID();
-    const profile = { ...fields, id, onboardedAt: null, createdAt: new Date().toISOString() };
+    const profile = { ...fields, ...PROFILE_DEFAULTS, id, createdAt: new Date().toISOString() };
     const account: Account = {
       profile,
       password,
@@ -88,7 +97,9 @@ export class FakeRoutes {
   }
 
   private updateProfile(profile: Profile, body) {
-    Object.assign(profile, parseOrReject(profileSchema, { ...profile, ...body }));
+    const fields = parseOrReject(buildProfileUpdateSchema(profile), { ...profile, ...body });
+    if (fields.email !== profile.email && this.findAccount(fields.email)) return EMAIL_IN_USE;
+    Object.assign(profile, fields);
     return { status: 200, body: profile };
   }
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { AuthResponse } from '@domain/account';
+import type { AuthResponse } from '@domain/profile';
 import type { TestResponse, Transport } from './transport';
 
 export const generateEmail = () => `${randomUUID()}@example.com`;

@@ -2,9 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useToday } from '@/contexts/clock';
-import { useToast } from '@/contexts/toast';
 import { buildSaveSchema, type Collection, type StoredRow } from '@domain/collection';
-import { useAppNavigation } from '../useAppNavigation';
 import { useRowWrites } from '../useRowWrites';
 import { useChangeTracker } from './useChangeTracker';
 import { useSubmitForm, type SubmitForm } from './useSubmitForm';
@@ -15,18 +13,16 @@ interface RowFormOptions<Fields extends object, Row extends StoredRow> {
   existing: NoInfer<Row> | undefined;
   /** The initial values of a new row. */
   prefill: NoInfer<Partial<Fields>>;
-  savedMessage: string;
+  onSaved(row: NoInfer<Row>): void;
 }
 
-/** A form that creates or edits one row, then returns to the previous screen. */
+/** A form that creates or edits one row. */
 export function useRowForm<Fields extends FieldValues, Row extends StoredRow & Fields>({
   collection,
   existing,
   prefill,
-  savedMessage,
+  onSaved,
 }: RowFormOptions<Fields, Row>): SubmitForm<Fields> {
-  const navigation = useAppNavigation();
-  const showToast = useToast();
   const today = useToday();
   const { createRow, updateRow } = useRowWrites(collection);
   // Generated once, so that a retried create targets the same row.
@@ -39,9 +35,6 @@ export function useRowForm<Fields extends FieldValues, Row extends StoredRow & F
     schema: buildSaveSchema(collection, { today: { from: today, to: today }, previous }),
     defaultValues: previous ?? { ...collection.defaults, ...prefill },
     send: (fields) => (previous ? updateRow(id, pickChanges(fields)) : createRow(id, fields)),
-    onSuccess: () => {
-      showToast({ message: savedMessage });
-      navigation.goBack();
-    },
+    onSuccess: onSaved,
   });
 }

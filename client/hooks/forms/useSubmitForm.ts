@@ -42,7 +42,7 @@ export function useSubmitForm<Fields extends FieldValues, Result>({
     resolver: zodResolver(schema as z.ZodType<Fields, Fields>),
     defaultValues: defaultValues as DefaultValues<Fields>,
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { dirtyFields, isSubmitting } = form.formState;
   const [error, setError] = useState<unknown>();
   const [success, setSuccess] = useState<{ result: Result }>();
   // `isSubmitting` updates a render too late to stop a double tap.
@@ -80,6 +80,6 @@ export function useSubmitForm<Fields extends FieldValues, Result>({
     isInFlight.current = false;
   }
 
-  const hasUnsavedChanges = isDirty && !success;
+  const hasUnsavedChanges = Object.keys(dirtyFields).length > 0 && !success;
   return { form, submission: { submit, isPending: isSubmitting, error, hasUnsavedChanges } };
 }

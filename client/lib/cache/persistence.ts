@@ -5,7 +5,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import type { JsonStorage } from '../storage';
-import { PROFILE_KEY, type ListKey } from './queryKeys';
+import { UNPERSISTED, type ListKey } from './queryKeys';
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
@@ -71,9 +71,8 @@ export function buildPersistOptions(
       serialize: serializeCache,
     }),
     dehydrateOptions: {
-      // The session stores the profile without a throttle.
       shouldDehydrateQuery: ({ queryKey, state }) =>
-        state.data !== undefined && queryKey[0] !== PROFILE_KEY[0],
+        state.data !== undefined && queryKey[0] !== UNPERSISTED,
     },
   };
 }

@@ -8,7 +8,9 @@ export type ListKey = [
 ];
 
 export const REPORT_KEY_PREFIX = ['report'];
-export const PROFILE_KEY = ['profile'];
+
+/** Starts the key of a query whose data has its own storage, and is not persisted with the cache. */
+export const UNPERSISTED = 'unpersisted';
 
 export function buildListKey(
   collection: Collection,

@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
+import { Logo } from '@/components/art/Logo';
 import { EmailField } from '@/components/forms/EmailField';
+import { IntroForm } from '@/components/forms/IntroForm';
+import { NameField } from '@/components/forms/NameField';
 import { PasswordField } from '@/components/forms/PasswordField';
 import { focusOnReturn, submitOnReturn } from '@/components/forms/returnKey';
-import { TextField } from '@/components/forms/TextField';
 import { TextButton } from '@/components/TextButton';
 import { useSubmitForm } from '@/hooks/forms/useSubmitForm';
 import { useAuthentication } from '@/hooks/useAuthentication';
+import { useOpenPrivacyPolicy } from '@/hooks/useOpenPrivacyPolicy';
 import type { AuthScreenProps } from '@/types/routes';
-import { signUpSchema } from '@domain/account';
-import { AuthForm } from './AuthForm';
+import { signUpSchema } from '@domain/credentials';
 
 export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactElement {
   const { signUp } = useAuthentication();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const { form, submission } = useSubmitForm({
     schema: signUpSchema,
     defaultValues: { displayName: '', email: '', password: '' },
@@ -20,18 +23,19 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
   const { control } = form;
 
   return (
-    <AuthForm
+    <IntroForm
+      art={<Logo size={80} />}
       title="Create your account"
       subtitle="One place for every visit and every ride."
       submitLabel="Create account"
       submission={submission}
+      onBack={navigation.goBack}
     >
-      <TextField
+      <NameField
         control={control}
         name="displayName"
         label="Your name"
         autoComplete="name"
-        autoCapitalize="words"
         {...focusOnReturn(form, 'email')}
       />
       <EmailField
@@ -47,7 +51,7 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
         label="Password"
         {...submitOnReturn(submission)}
       />
-      <TextButton label="I already have an account" onPress={() => navigation.popTo('SignIn')} />
-    </AuthForm>
+      <TextButton label="Privacy policy" onPress={openPrivacyPolicy} />
+    </IntroForm>
   );
 }

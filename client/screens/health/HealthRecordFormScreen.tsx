@@ -9,6 +9,7 @@ import { EntryFormLoader } from '@/components/forms/FormLoader';
 import { RatingField } from '@/components/forms/RatingField';
 import { TextField } from '@/components/forms/TextField';
 import { useToday } from '@/contexts/clock';
+import { useCloseForm } from '@/hooks/forms/useCloseForm';
 import { useRowForm } from '@/hooks/forms/useRowForm';
 import { useInitialHorseId } from '@/hooks/useHorses';
 import { useRecentEntries } from '@/hooks/useRecentEntries';
@@ -31,7 +32,7 @@ function HealthRecordForm({ existing, params }: HealthRecordFormProps): ReactEle
     collection: healthRecordCollection,
     existing,
     prefill: { horseId: useInitialHorseId(params.horseId), date: today, title: '' },
-    savedMessage: 'Health record saved',
+    onSaved: useCloseForm('Health record saved'),
   });
   const { control } = form;
   const horseId = useWatch({ control, name: 'horseId' });

@@ -4,8 +4,9 @@ import { ChoiceField } from '@/components/forms/ChoiceField';
 import { RowLoader } from '@/components/forms/FormLoader';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { IntegerField } from '@/components/forms/IntegerField';
+import { NameField } from '@/components/forms/NameField';
 import { focusOnReturn, submitOnReturn } from '@/components/forms/returnKey';
-import { TextField } from '@/components/forms/TextField';
+import { useCloseForm } from '@/hooks/forms/useCloseForm';
 import { useRowForm } from '@/hooks/forms/useRowForm';
 import type { ScreenProps } from '@/types/routes';
 import { GENDER_LABELS, horseCollection, type Horse } from '@domain/horse';
@@ -15,20 +16,13 @@ function HorseForm({ existing }: { existing: Horse | undefined }): ReactElement 
     collection: horseCollection,
     existing,
     prefill: { name: '' },
-    savedMessage: 'Horse saved',
+    onSaved: useCloseForm('Horse saved'),
   });
   const { control } = form;
 
   return (
     <FormScreen submission={submission}>
-      <TextField
-        control={control}
-        name="name"
-        label="Name"
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <NameField control={control} name="name" label="Name" />
       <ChoiceField
         control={control}
         name="gender"
@@ -42,20 +36,18 @@ function HorseForm({ existing }: { existing: Horse | undefined }): ReactElement 
         hint="Optional"
         {...focusOnReturn(form, 'breed')}
       />
-      <TextField
+      <NameField
         control={control}
         name="breed"
         label="Breed"
         hint="Optional"
-        autoCapitalize="words"
         {...focusOnReturn(form, 'trainer')}
       />
-      <TextField
+      <NameField
         control={control}
         name="trainer"
         label="Trainer"
         hint="Optional"
-        autoCapitalize="words"
         {...submitOnReturn(submission)}
       />
     </FormScreen>

@@ -9,6 +9,7 @@ import { IntegerField } from '@/components/forms/IntegerField';
 import { RatingField } from '@/components/forms/RatingField';
 import { TextField } from '@/components/forms/TextField';
 import { useToday } from '@/contexts/clock';
+import { useCloseForm } from '@/hooks/forms/useCloseForm';
 import { useRowForm } from '@/hooks/forms/useRowForm';
 import { useInitialHorseId } from '@/hooks/useHorses';
 import { useRecentEntries } from '@/hooks/useRecentEntries';
@@ -29,7 +30,7 @@ function SessionForm({ existing, params }: SessionFormProps): ReactElement {
     collection: trainingSessionCollection,
     existing,
     prefill: { horseId: useInitialHorseId(params.horseId), date: useToday() },
-    savedMessage: 'Session saved',
+    onSaved: useCloseForm('Session saved'),
   });
   const { control } = form;
   const horseId = useWatch({ control, name: 'horseId' });

@@ -33,15 +33,15 @@ async function provideApp(page: Page, serverUrl, provide) {
 
 export const test = baseTest.extend<Fixtures>({
   app: ({ page }, provide) => provideApp(page, process.env.TEST_DEV_ENTRY_URL, provide),
-  productionApp: ({ page }, provide) => provideApp(page, process.env.TEST_PRODUCTION_URL, provide),
+  productionApp: ({ page, baseURL }, provide) => provideApp(page, baseURL, provide),
   secondDevice: async ({ browser }, provide) => {
     const context = await browser.newContext();
     await provideApp(await context.newPage(), process.env.TEST_DEV_ENTRY_URL, provide);
     await context.close();
   },
-  user: async ({}, provide) => {
-    await provide(await signUpOnboardedUser(createHttpTransport(process.env.TEST_PRODUCTION_URL!)));
-  },
+  baseURL: process.env.TEST_PRODUCTION_URL,
+  user: async ({ baseURL }, provide) =>
+    provide(await signUpOnboardedUser(createHttpTransport(baseURL!))),
 });
 
 export { expect };

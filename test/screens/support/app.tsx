@@ -4,7 +4,7 @@ import { createPhoneServices } from '../../../platform/phoneServices';
 import { FakeApi } from '../../fake/fakeApi';
 import { signUpOnboardedUser, type TestUser } from '../../support/testUser';
 import { advanceTime } from './device';
-import { fillField, pressButton } from './interactions';
+import { fillField, openTab, pressButton } from './interactions';
 
 const CACHE_WRITE_DELAY_MS = 2000;
 
@@ -50,6 +50,7 @@ export async function launchSignedIn(serviceOverrides = {}) {
 export async function signOut() {
   await openTab('Dashboard');
   await pressButton('Settings');
+  await pressButton('Sign out');
   await pressButton('Sign out');
   await screen.findByRole('button', { name: 'Sign in' });
 }

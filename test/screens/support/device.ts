@@ -4,6 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { AppState, Dimensions } from 'react-native';
 import { setTimeZone } from '../../support/timeZones';
+import { resetNotificationCenter } from './nativeNotifications';
 import { keychain } from './nativeSecureStore';
 
 /** Every screen test starts on a new phone in London, at 10:00 on Friday 8 January 2027. */
@@ -12,6 +13,8 @@ export async function resetDevice() {
   jest.useFakeTimers({ now: new Date('2027-01-08T10:00:00Z') });
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   onlineManager.setOnline(true);
+
+  resetNotificationCenter();
   keychain.clear();
   await AsyncStorage.clear();
 }

@@ -1,6 +1,8 @@
 import * as z from 'zod';
-import type { Instant } from './days';
-import { buildRequiredTextSchema, instantSchema, MAX_LENGTH } from './fields';
+import { buildRequiredTextSchema, MAX_LENGTH } from './fields';
+
+export const RESET_CODE_LENGTH = 8;
+export const RESET_CODE_LIFETIME_MINUTES = 15;
 
 const MIN_PASSWORD_LENGTH = 8;
 // bcrypt ignores every byte after this index.
@@ -13,11 +15,11 @@ const EMAIL_PATTERN =
 export const WRONG_CREDENTIALS_MESSAGE = 'That e-mail or password isn’t right.';
 export const EMAIL_IN_USE_MESSAGE = 'This e-mail is already in use.';
 
-const emailSchema = buildRequiredTextSchema(MAX_LENGTH.other, 'Enter your e-mail address.')
+export const emailSchema = buildRequiredTextSchema(MAX_LENGTH.other, 'Enter your e-mail address.')
   .toLowerCase()
   .regex(EMAIL_PATTERN, 'Enter an e-mail address like name@example.com.');
 
-const displayNameSchema = buildRequiredTextSchema(MAX_LENGTH.name, 'Enter your name.');
+export const displayNameSchema = buildRequiredTextSchema(MAX_LENGTH.name, 'Enter your name.');
 
 // Keyboards differ in whether an accented letter is one code point or two.
 const passwordSchema = z
@@ -44,19 +46,24 @@ export const signUpSchema = z.object({
 });
 export type SignUpFields = z.output<typeof signUpSchema>;
 
-export const profileSchema = z.object({
-  displayName: displayNameSchema,
-  onboardedAt: instantSchema.nullable(),
+export const changePasswordSchema = z.object({
+  currentPassword: passwordSchema,
+  newPassword: newPasswordSchema,
 });
-export type ProfileFields = z.output<typeof profileSchema>;
+export type ChangePasswordFields = z.output<typeof changePasswordSchema>;
 
-export interface Profile extends ProfileFields {
-  id: string;
-  email: string;
-  createdAt: Instant;
-}
+export const forgotPasswordSchema = z.object({ email: emailSchema });
 
-export interface AuthResponse {
-  token: string;
-  profile: Profile;
-}
+const RESET_CODE_MESSAGE = `Enter the ${RESET_CODE_LENGTH}-digit code from the e-mail.`;
+
+export const resetPasswordSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string(RESET_CODE_MESSAGE)
+    .normalize('NFKC')
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .length(RESET_CODE_LENGTH, RESET_CODE_MESSAGE)
+    .regex(/^\d+$/, RESET_CODE_MESSAGE),
+  newPassword: newPasswordSchema,
+});
+export type ResetPasswordFields = z.output<typeof resetPasswordSchema>;

@@ -1,0 +1,7 @@
+export interface ExportedFile {
+  name: string;
+  mimeType: string;
+  content: ArrayBuffer;
+}
+
+export type ShareTextResult = 'shared' | 'copied';

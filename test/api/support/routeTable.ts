@@ -1,0 +1,34 @@
+import { SAMPLE_FIELDS } from '../../support/testUser';
+import { COLLECTION_PATHS } from './populatedUser';
+
+/** Every route that needs a token. */
+export const PROTECTED_ROUTES = [
+  'POST /auth/signout',
+  'POST /auth/signout-others',
+  'POST /auth/password',
+  'GET /me',
+  'PATCH /me',
+  'DELETE /me',
+  'GET /me/export',
+  ...COLLECTION_PATHS.flatMap((path) => [
+    `GET ${path}`,
+    `POST ${path}`,
+    `GET ${path}/:id`,
+    `PATCH ${path}/:id`,
+    `DELETE ${path}/:id`,
+  ]),
+];
+
+/** Builds a request to `route` that refers to the row `id` wherever it can. */
+export function buildRouteRequest(route: string, id: string) {
+  const [method, pathPattern] = route.split(' ') as [any, string];
+  const hasBody = method === 'POST' || method === 'PATCH';
+  return {
+    method,
+    path: pathPattern.replace(':id', id),
+    query: { horseId: id },
+    body: hasBody
+      ? { ...SAMPLE_FIELDS[pathPattern], horseId: id, notes: 'Changed', breed: 'Changed' }
+      : undefined,
+  };
+}
