@@ -18,12 +18,14 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_GREEN },
   },
   web: { favicon: './assets/favicon.png', themeColor: BRAND_GREEN },
   experiments: { baseUrl: '/app' },
   plugins: [
     'expo-localization',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_GREEN }],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
     [

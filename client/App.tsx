@@ -13,7 +13,7 @@ import { KeyboardProvider } from '@/components/forms/keyboard';
 import { ClockProvider } from '@/contexts/clock';
 import { ServicesContext } from '@/contexts/services';
 import { SessionProvider } from '@/contexts/session';
-import { useColors } from '@/contexts/theme';
+import { ThemeProvider } from '@/contexts/theme';
 import { connectDeviceEvents } from '@/lib/deviceEvents';
 import { SessionSwitch } from '@/navigation/SessionSwitch';
 import type { Services } from '@/types/services';
@@ -24,23 +24,24 @@ void preventAutoHideAsync();
 connectDeviceEvents();
 
 export function App({ services }: { services: Services }): ReactElement {
-  const backgroundColor = useColors().background;
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
 
   return (
     <ErrorBoundary FallbackComponent={ErrorScreen}>
       <StatusBar style="auto" />
-      <SafeAreaProvider style={{ backgroundColor }}>
-        <KeyboardProvider>
-          <ServicesContext value={services}>
-            <ClockProvider>
-              <SessionProvider>
-                {(areFontsLoaded || fontError) && <SessionSwitch />}
-              </SessionProvider>
-            </ClockProvider>
-          </ServicesContext>
-        </KeyboardProvider>
-      </SafeAreaProvider>
+      <ThemeProvider>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <ServicesContext value={services}>
+              <ClockProvider>
+                <SessionProvider>
+                  {(areFontsLoaded || fontError) && <SessionSwitch />}
+                </SessionProvider>
+              </ClockProvider>
+            </ServicesContext>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </ThemeProvider>
     </ErrorBoundary>
   );
 }

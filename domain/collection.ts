@@ -24,6 +24,7 @@ export interface ListFilters {
   horseId?: string;
   from?: string;
   to?: string;
+  followUp?: 'open';
 }
 
 export interface RuleContext<Fields> {
@@ -42,6 +43,8 @@ export interface Collection<Fields extends object = object, Row extends StoredRo
   defaults: Partial<Fields>;
   /** Rules that depend on the date, the stored row or several fields. */
   checkRules?(fields: Fields, context: RuleContext<Fields>): FieldMessages;
+  /** Returns the changes that follow from other changes. */
+  deriveFields?(fields: Fields, previous: Fields | undefined): Partial<Fields>;
   /** With `compareRows`, lets the app insert a saved row into its cached lists. */
   matchesFilters(row: Row, filters: ListFilters): boolean;
   compareRows(first: Row, second: Row, filters: ListFilters): number;
@@ -65,14 +68,14 @@ export function buildSaveSchema<Fields extends object>(
   collection: Collection<Fields>,
   context: RuleContext<Fields>,
 ): z.ZodType<Fields> {
-  const { fieldsSchema, checkRules } = collection;
-  if (!checkRules) return fieldsSchema;
+  const { fieldsSchema, checkRules, deriveFields } = collection;
+  if (!checkRules && !deriveFields) return fieldsSchema;
 
   return fieldsSchema.transform((fields, { addIssue }) => {
-    for (const [name, message] of Object.entries(checkRules(fields, context))) {
+    for (const [name, message] of Object.entries(checkRules?.(fields, context) ?? {})) {
       addIssue({ code: 'custom', path: [name], message });
     }
-    return fields;
+    return { ...fields, ...deriveFields?.(fields, context.previous) };
   });
 }
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { MAX_DAY, MIN_DAY } from './days';
+import { MAX_DAY, MIN_DAY, type Day } from './days';
 
 export const MAX_LENGTH = { name: 50, title: 80, notes: 2000, other: 200 } as const;
 export const MIN_RATING = 1;
@@ -57,12 +57,13 @@ export const daySchema = z.iso
   .date('Enter a real date.')
   .refine((day) => day >= MIN_DAY && day <= MAX_DAY, 'Choose a date between 1980 and 2100.');
 
+export function isValidDay(value: unknown): value is Day {
+  return daySchema.safeParse(value).success;
+}
+
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'Enter a real date and time.' })
-  .refine(
-    (instant) => daySchema.safeParse(instant.slice(0, 10)).success,
-    'Choose a date between 1980 and 2100.',
-  )
+  .refine((instant) => isValidDay(instant.slice(0, 10)), 'Choose a date between 1980 and 2100.')
   .transform((instant) => new Date(instant).toISOString());
 
 export const ratingSchema = buildIntegerSchema(

@@ -2,11 +2,9 @@ import compression from 'compression';
 import express, { json, type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import sql from 'sql-template-tag';
-import { healthRecordCollection } from '@domain/healthRecord';
 import { horseCollection } from '@domain/horse';
 import { trainingSessionCollection } from '@domain/trainingSession';
 import type { ServerContext } from './context';
-import { healthRecordStore } from './db/healthRecords';
 import { horseStore } from './db/horses';
 import { trainingSessionStore } from './db/trainingSessions';
 import { NotFoundError } from './errors';
@@ -16,6 +14,7 @@ import { getAddressKey, getCallerKey, limitRequestsPerMinute } from './http/rate
 import { logRequests } from './http/requestLog';
 import { createAuthRouter } from './routes/auth';
 import { createCollectionRouter } from './routes/collection';
+import { createHealthRecordRouter } from './routes/healthRecords';
 import { createLegalPagesRouter } from './routes/legalPages';
 import { createMeRouter } from './routes/me';
 import { createPasswordRouter } from './routes/passwords';
@@ -74,7 +73,7 @@ export function createApp(context: ServerContext, options: AppOptions): Express 
   app.use('/auth', createAuthRouter(context), createPasswordRouter(context));
   app.use('/me', createMeRouter(context));
   app.use('/horses', createCollectionRouter(db, horseCollection, horseStore));
-  app.use('/health-records', createCollectionRouter(db, healthRecordCollection, healthRecordStore));
+  app.use('/health-records', createHealthRecordRouter(db));
   app.use(
     '/training-sessions',
     createCollectionRouter(db, trainingSessionCollection, trainingSessionStore),

@@ -12,6 +12,7 @@ interface ChipProps extends TouchableProps {
   icon?: IconName;
   trailingIcon?: IconName;
   isSelected?: boolean;
+  isPending?: boolean;
 }
 
 export function Chip({
@@ -19,6 +20,7 @@ export function Chip({
   icon,
   trailingIcon,
   isSelected = false,
+  isPending,
   ...props
 }: ChipProps): ReactElement {
   const colors = useColors();
@@ -28,7 +30,12 @@ export function Chip({
     : { backgroundColor: colors.background, borderColor: colors.border };
 
   return (
-    <Touchable style={styles.touchTarget} {...props}>
+    <Touchable
+      aria-busy={isPending}
+      disabled={isPending}
+      style={[styles.touchTarget, isPending && styles.pending]}
+      {...props}
+    >
       <View style={[styles.chip, fill]}>
         {icon && <Icon name={icon} color={color} size={16} />}
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
@@ -71,4 +78,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1 },
+  pending: { opacity: 0.45 },
 });

@@ -3,11 +3,13 @@ import { useHorseFilterState } from '@/contexts/horseFilter';
 import { useFilteredHorse, useHorses } from '@/hooks/useHorses';
 import { SelectChip } from './SelectChip';
 
-export function HorseFilterChip(): ReactElement {
-  const horses = useHorses() ?? [];
-  const filteredHorse = useFilteredHorse();
-  const [, setHorseId] = useHorseFilterState();
+interface HorseSelectChipProps {
+  horseId: string | undefined;
+  onChange(horseId: string | undefined): void;
+}
 
+export function HorseSelectChip({ horseId, onChange }: HorseSelectChipProps): ReactElement {
+  const horses = useHorses() ?? [];
   return (
     <SelectChip
       label="Filter by horse"
@@ -16,8 +18,14 @@ export function HorseFilterChip(): ReactElement {
         { value: undefined, label: 'All horses' },
         ...horses.map(({ id, name }) => ({ value: id, label: name })),
       ]}
-      value={filteredHorse?.id}
-      onChange={setHorseId}
+      value={horseId}
+      onChange={onChange}
     />
   );
+}
+
+/** Controls the filter that the tabs share. */
+export function HorseFilterChip(): ReactElement {
+  const [, setHorseId] = useHorseFilterState();
+  return <HorseSelectChip horseId={useFilteredHorse()?.id} onChange={setHorseId} />;
 }

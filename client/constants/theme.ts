@@ -18,6 +18,7 @@ export const lightColors = {
   training: '#1B7A43',
   /** Too light for text: use it for dots and icons only. */
   reminder: '#B86E00',
+  switchThumb: '#FFFFFF',
   scrim: '#0C151180',
 };
 
@@ -39,6 +40,7 @@ export const darkColors: Colors = {
   appointment: '#7DB2FF',
   training: '#5FD08D',
   reminder: '#FFB030',
+  switchThumb: '#EEF0EC',
   scrim: '#000000B3',
 };
 

@@ -1,7 +1,7 @@
 import { useDialog } from '@/contexts/dialog';
 import type { Collection } from '@domain/collection';
 import { useAction, type Action } from './useAction';
-import { useRowWrites } from './useRowWrites';
+import { useRowWriter } from './useRowWriter';
 
 interface DeleteOptions {
   title: string;
@@ -15,7 +15,7 @@ export function useConfirmedDelete(
   { title, message = 'This can’t be undone.', onDeleted }: DeleteOptions,
 ): Action<string> {
   const showDialog = useDialog();
-  const { deleteRow } = useRowWrites(collection);
+  const { deleteRow } = useRowWriter(collection);
   const deletion = useAction('Not deleted', async (id: string) => {
     await deleteRow(id);
     onDeleted?.();

@@ -3,6 +3,7 @@ import type { StackRoute } from '@/types/routes';
 import type { Services } from '@/types/services';
 import type { AuthResponse, Profile } from '@domain/profile';
 import { hasStatus } from './apiError';
+import { NotificationReconciler } from './notifications/reconciler';
 import { deleteSharedFiles } from './sharing';
 import { accountStorage, clearAccountData, createUserStorage, type JsonStorage } from './storage';
 
@@ -13,6 +14,8 @@ export interface Session {
   /** The screen that this user was on when the previous session expired. */
   resumeRoute: StackRoute | undefined;
   storage: JsonStorage;
+  /** Undefined where the platform cannot schedule notifications. */
+  notifications: NotificationReconciler | undefined;
   /** Adds the token. A 401 ends the session. */
   sendRequest: SendRequest;
   storeProfile(profile: Profile): Promise<void>;
@@ -65,34 +68,39 @@ export class SessionManager {
   }
 
   private activate({ token, profile }: AuthResponse, resumeRoute?: StackRoute): void {
-    const { apiClient, tokenStore } = this.services;
+    const { apiClient, tokenStore, reminders } = this.services;
     const lifetime = new AbortController();
     let currentRoute = resumeRoute;
 
     const endSession = async (expiredSession?: ExpiredSession): Promise<void> => {
       if (lifetime.signal.aborted) return;
       lifetime.abort();
+      await session.notifications?.stop();
       // Another browser tab may have replaced the stored session already.
       const isCurrent = (await tokenStore.read()) === token;
       await (isCurrent ? this.clearDevice(expiredSession) : this.restore());
     };
 
+    async function sendRequest<Body>(request: ApiRequest): Promise<Body> {
+      try {
+        return await apiClient.sendRequest<Body>({ ...request, token });
+      } catch (error) {
+        const { id: userId, email } = session.storedProfile;
+        if (hasStatus(error, 401)) await endSession({ userId, email, route: currentRoute });
+        throw error;
+      }
+    }
+
+    const storage = createUserStorage(profile.id, lifetime.signal);
     const session: Session = {
       token,
       storedProfile: profile,
       resumeRoute,
-      storage: createUserStorage(profile.id, lifetime.signal),
-      async sendRequest<Body>(request: ApiRequest) {
-        try {
-          return await apiClient.sendRequest<Body>({ ...request, token });
-        } catch (error) {
-          if (hasStatus(error, 401)) {
-            const { id: userId, email } = session.storedProfile;
-            await endSession({ userId, email, route: currentRoute });
-          }
-          throw error;
-        }
-      },
+      storage,
+      notifications:
+        reminders &&
+        new NotificationReconciler({ reminders, storage, sendRequest, onError: console.error }),
+      sendRequest,
       async storeProfile(latestProfile) {
         session.storedProfile = latestProfile;
         if (!lifetime.signal.aborted) await accountStorage.write(PROFILE_KEY, latestProfile);
@@ -110,6 +118,7 @@ export class SessionManager {
     await Promise.allSettled([
       this.services.tokenStore.clear(),
       clearAccountData(),
+      this.services.reminders?.clear(),
       deleteSharedFiles(),
     ]);
     if (expiredSession) await accountStorage.write(EXPIRED_SESSION_KEY, expiredSession);

@@ -3,6 +3,8 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { FollowUpsScreen } from '@/screens/followUps/FollowUpsScreen';
+import { MoveFollowUpScreen } from '@/screens/followUps/MoveFollowUpScreen';
 import { HealthRecordDetailScreen } from '@/screens/health/HealthRecordDetailScreen';
 import { HealthRecordFormScreen } from '@/screens/health/HealthRecordFormScreen';
 import { HorseDetailScreen } from '@/screens/horses/HorseDetailScreen';
@@ -11,6 +13,7 @@ import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
 import { ContactDetailsScreen } from '@/screens/settings/ContactDetailsScreen';
 import { ContactFormScreen } from '@/screens/settings/ContactFormScreen';
 import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { NotificationSettingsScreen } from '@/screens/settings/NotificationSettingsScreen';
 import { ProfileFormScreen } from '@/screens/settings/ProfileFormScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SessionDetailScreen } from '@/screens/training/SessionDetailScreen';
@@ -71,7 +74,14 @@ export function AppStack(): ReactElement {
         component={SessionFormScreen}
         options={buildFormOptions('Log Training', 'Edit Session')}
       />
+      <Screen name="FollowUps" component={FollowUpsScreen} options={{ title: 'Follow-ups' }} />
+      <Screen name="MoveFollowUp" component={MoveFollowUpScreen} options={{ title: 'Move Date' }} />
       <Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
+      <Screen
+        name="NotificationSettings"
+        component={NotificationSettingsScreen}
+        options={{ title: 'Notifications' }}
+      />
       <Screen
         name="ProfileForm"
         component={ProfileFormScreen}

@@ -6,6 +6,7 @@ import { HStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
+import { useDueFollowUpCount } from '@/hooks/useFollowUps';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import type { IconName } from '@/types/icons';
 import type { TabRoutes } from '@/types/routes';
@@ -27,6 +28,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const borderColor = useColors().border;
   const isSidebar = useIsWideLayout();
+  const dueFollowUpCount = useDueFollowUpCount();
 
   const items = state.routes.map(({ key, name }, index) => (
     <TabBarItem
@@ -35,6 +37,7 @@ export function TabBar({
       label={descriptors[key]?.options.title ?? name}
       isSelected={index === state.index}
       isSidebar={isSidebar}
+      dueCount={name === 'Health' ? dueFollowUpCount : 0}
       onPress={() => {
         navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
         navigation.navigate(name);

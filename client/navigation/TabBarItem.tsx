@@ -12,6 +12,7 @@ interface TabBarItemProps {
   label: string;
   isSelected: boolean;
   isSidebar: boolean;
+  dueCount: number;
   onPress(): void;
 }
 
@@ -20,6 +21,7 @@ export function TabBarItem({
   label,
   isSelected,
   isSidebar,
+  dueCount,
   onPress,
 }: TabBarItemProps): ReactElement {
   const colors = useColors();
@@ -29,7 +31,7 @@ export function TabBarItem({
   return (
     <Touchable
       role="tab"
-      aria-label={label}
+      aria-label={dueCount > 0 ? `${label}, ${dueCount} due` : label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
@@ -38,6 +40,13 @@ export function TabBarItem({
     >
       <View style={[styles.icon, !isSidebar && highlight]}>
         <Icon name={icon} color={color} size={22} />
+        {dueCount > 0 && (
+          <View style={[styles.badge, { backgroundColor: colors.danger }]}>
+            <Text variant="caption" color="background" allowFontScaling={false}>
+              {dueCount}
+            </Text>
+          </View>
+        )}
       </View>
       <Text
         variant="label"
@@ -59,6 +68,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  badge: {
+    position: 'absolute',
+    top: -2,
+    right: 2,
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 1,
     borderRadius: radii.pill,
   },
   icon: {

@@ -1,5 +1,5 @@
-import type { LinkingOptions } from '@react-navigation/native';
-import type { AppRoutes, AuthRoutes, OnboardingRoutes } from '@/types/routes';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { AppRoutes, AuthRoutes, OnboardingRoutes, StackRoute } from '@/types/routes';
 
 const prefixes = ['trotwell://'];
 // The server serves the web app under /app, so that no screen's URL collides with an API route.
@@ -41,14 +41,22 @@ export const appLinking: LinkingOptions<AppRoutes> = {
       HorseDetail: 'horses/:id',
       HealthRecordForm: 'health/form',
       HealthRecordDetail: 'health/:id',
+      FollowUps: 'follow-ups',
+      MoveFollowUp: 'follow-ups/:id/move',
       TrainingSessionForm: 'training/form',
       TrainingSessionDetail: 'training/:id',
       Settings: 'settings',
       ProfileForm: 'settings/profile',
       ContactDetails: 'settings/contacts',
       ContactForm: { path: 'settings/contacts/form', parse: { index: Number } },
+      NotificationSettings: 'settings/notifications',
       ChangePassword: 'settings/password',
       DeleteAccount: 'settings/delete-account',
     },
   },
 };
+
+/** Returns the screen that `link` opens on top of the tabs, if any. */
+export function resolveLink(link: string): StackRoute | undefined {
+  return getStateFromPath(BASE_PATH + link, appLinking.config)?.routes[1];
+}

@@ -29,13 +29,16 @@ export type AppRoutes = {
   HorseDetail: { id: string };
   HorseForm: { id?: string } | undefined;
   HealthRecordDetail: { id: string };
-  HealthRecordForm: EntryFormParams | undefined;
+  HealthRecordForm: (EntryFormParams & { recheckOfId?: string }) | undefined;
+  FollowUps: { horseId?: string } | undefined;
+  MoveFollowUp: { id: string };
   TrainingSessionDetail: { id: string };
   TrainingSessionForm: EntryFormParams | undefined;
   Settings: undefined;
   ContactDetails: undefined;
   ProfileForm: undefined;
   ContactForm: { index?: number } | undefined;
+  NotificationSettings: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
 };

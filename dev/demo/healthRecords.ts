@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addToDay, type Day } from '@domain/days';
+import { addToDay, parseDay, type Day } from '@domain/days';
 import type { HealthRecordFields, HealthType } from '@domain/healthRecord';
 import { HORSE_IDS } from './horses';
 
@@ -37,6 +37,8 @@ export function buildDemoHealthRecords(today: Day): (HealthRecordFields & { id: 
     return visits.map((visit, index) => {
       const daysAgo = daysSinceLastVisit + (visits.length - 1 - index) * intervalDays;
       const date = addToDay(today, { days: -daysAgo });
+      const followUpDate = addToDay(date, { days: intervalDays });
+      const isLastVisit = index === visits.length - 1;
       return {
         ...visit,
         horseId: HORSE_IDS[horse],
@@ -44,7 +46,10 @@ export function buildDemoHealthRecords(today: Day): (HealthRecordFields & { id: 
         title,
         date,
         notes: NOTES_BY_TYPE[type] ?? '',
-        followUpDate: addToDay(date, { days: intervalDays }),
+        followUpDate,
+        followUpDoneAt: isLastVisit ? null : parseDay(followUpDate).toISOString(),
+        followUpNoticeDays: type === 'farrier' ? 7 : null,
+        recheckOfId: visits[index - 1]?.id ?? null,
       };
     });
   });

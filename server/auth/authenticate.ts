@@ -1,6 +1,6 @@
 import type { ServerContext } from '../context';
 import type { Queryable } from '../db/database';
-import { findCredentials, lockUser } from '../db/users';
+import { findCredentials, runUserTransaction } from '../db/users';
 
 interface PasswordAttempt {
   email: string;
@@ -20,9 +20,8 @@ export async function runWithPassword<Result>(
   if (!user || !isValid) return undefined;
   await attemptLimiter.clearPasswordAttempts(email);
 
-  return db.runTransaction(async (transaction) => {
+  return runUserTransaction(db, user.id, async (transaction) => {
     // Verification is slow, and a password that was changed during it must grant nothing.
-    await lockUser(transaction, user.id);
     const current = await findCredentials(transaction, email);
     return current?.passwordHash === user.passwordHash
       ? operation(transaction, user.id)

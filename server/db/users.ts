@@ -36,9 +36,16 @@ export async function getProfile(db: Queryable, userId: string): Promise<Profile
   return requireRow(await db.query<Profile>(statement));
 }
 
-/** Serializes the transactions that call it for the same user. */
-export async function lockUser(transaction: Queryable, userId: string): Promise<void> {
-  await transaction.query(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+/** Locks the user's row first, so that transactions for the same `userId` run one at a time. */
+export function runUserTransaction<Result>(
+  db: Database,
+  userId: string,
+  callback: (transaction: Queryable) => Promise<Result>,
+): Promise<Result> {
+  return db.runTransaction(async (transaction) => {
+    await transaction.query(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+    return callback(transaction);
+  });
 }
 
 export function updateProfile(
@@ -46,8 +53,7 @@ export function updateProfile(
   userId: string,
   parseFields: (previous: Profile) => ProfileFields,
 ): Promise<Profile> {
-  return db.runTransaction(async (transaction) => {
-    await lockUser(transaction, userId);
+  return runUserTransaction(db, userId, async (transaction) => {
     const previous = await getProfile(transaction, userId);
     const fields = parseFields(previous);
     // pg would encode a JavaScript array as a PostgreSQL array instead of as JSON.

@@ -1,3 +1,4 @@
+import { getDayFromToday } from '../support/testUser';
 import { expect, test } from './support/fixtures';
 
 test('check 2: sign-up leads through onboarding to Add Horse, and the Dashboard is empty until a horse is saved', async ({
@@ -45,6 +46,28 @@ test('check 4: a horse born two years ago shows "2 yrs"', async ({ app, user }) 
   await expect(app.getText('2 yrs')).toBeVisible();
 });
 
+test('check 5: a follow-up for tomorrow is pending for 09:00, and clearing the date removes it', async ({
+  app,
+  user,
+}) => {
+  await user.createHorse();
+  await app.signIn(user);
+  await app.pressButton('Log health');
+  await app.selectChip('Farrier');
+  await app.selectChip('Trim');
+  await app.selectRating(7);
+  await app.fillField('Follow-up date', getDayFromToday(1));
+  await app.saveForm();
+  await app.expectPendingTimes([`${getDayFromToday(1)}T09:00`]);
+
+  await app.pressButton(/^Trim.*Due tomorrow/);
+  await app.pressButton('Edit');
+  await app.pressButton('Clear follow-up date');
+  await app.saveForm();
+
+  await app.expectPendingTimes([]);
+});
+
 test('check 11: in airplane mode a save is blocked, and the data is unchanged after reconnecting', async ({
   app,
   context,
@@ -69,4 +92,18 @@ test('check 11: in airplane mode a save is blocked, and the data is unchanged af
   await expect(app.getText('Offline')).toBeHidden();
   await expect(app.getText('Trim')).toBeVisible();
   expect((await user.get(`/health-records/${record.id}`)).body).toEqual(record);
+});
+
+test('check 12: with permission denied, enabling a reminder shows the banner', async ({
+  app,
+  user,
+}) => {
+  await user.createHorse();
+  await app.signIn(user);
+  await app.setNotificationPermission('denied');
+  await app.pressButton('Log health');
+
+  await app.selectChip('1 week');
+
+  await expect(app.getText(/reminders will not appear/)).toBeVisible();
 });

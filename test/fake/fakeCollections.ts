@@ -59,7 +59,10 @@ export class FakeCollections {
   private create(collection: Collection, body) {
     const id = body.id ?? randomUUID();
     const status = this.getTable(collection).has(id) ? 200 : 201;
-    return { status, body: this.save(collection, id, { ...collection.defaults, ...body }) };
+    const row = this.save(collection, id, { ...collection.defaults, ...body });
+    const recheckedRecord = this.getTable(collection).get(row.recheckOfId);
+    if (recheckedRecord?.followUpDate) recheckedRecord.followUpDoneAt ??= row.createdAt;
+    return { status, body: row };
   }
 
   private save(collection: Collection, id: string, input: object) {

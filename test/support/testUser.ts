@@ -34,6 +34,15 @@ export function createTestUser(
   const createRow = async (path: keyof typeof SAMPLE_FIELDS, fields = {}) =>
     requireCreated(await post(path, { ...SAMPLE_FIELDS[path], ...fields }));
 
+  async function listAll(path: string, query = {}): Promise<any[]> {
+    const { items, nextCursor } = (
+      await send({ method: 'GET', path, query: { limit: 200, ...query }, token })
+    ).body;
+    return nextCursor === null
+      ? items
+      : [...items, ...(await listAll(path, { ...query, cursor: nextCursor }))];
+  }
+
   return {
     token,
     profile,
@@ -42,6 +51,7 @@ export function createTestUser(
     get: (path: string, query?: object) => send({ method: 'GET', path, query, token }),
     patch: (path: string, body: object) => send({ method: 'PATCH', path, body, token }),
     delete: (path: string) => send({ method: 'DELETE', path, token }),
+    listAll,
     createRow,
     createHorse: (fields = {}) => createRow('/horses', fields),
     createRecord: (fields: object) => createRow('/health-records', fields),

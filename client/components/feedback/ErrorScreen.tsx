@@ -7,7 +7,7 @@ import { useColors } from '@/contexts/theme';
 import { IconBadge } from '../IconBadge';
 import { EmptyState } from './EmptyState';
 
-/** Uses no context, because any provider can be the cause of the error. */
+/** Needs no provider, because any provider can be the cause of the error. */
 export function ErrorScreen(): ReactElement {
   const backgroundColor = useColors().background;
   useEffect(() => hideSplashScreen(), []);

@@ -5,6 +5,7 @@ import { Field, type ControlledFieldProps } from './Field';
 
 interface ChoiceFieldProps<Fields extends FieldValues> extends ControlledFieldProps<Fields> {
   choices: Choice<unknown>[];
+  onChanged?(): void;
 }
 
 export function ChoiceField<Fields extends FieldValues>({
@@ -13,15 +14,22 @@ export function ChoiceField<Fields extends FieldValues>({
   label,
   hint,
   choices,
+  onChanged,
 }: ChoiceFieldProps<Fields>): ReactElement {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
 
+  function selectChoice(nextValue: unknown): void {
+    if (nextValue === value) return;
+    onChange(nextValue);
+    onChanged?.();
+  }
+
   return (
     <Field label={label} hint={hint} errorMessage={error?.message} focusRef={ref}>
-      <ChoiceChips label={label} choices={choices} value={value} onChange={onChange} />
+      <ChoiceChips label={label} choices={choices} value={value} onChange={selectChoice} />
     </Field>
   );
 }

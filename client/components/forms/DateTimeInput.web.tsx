@@ -1,6 +1,5 @@
 import type { ReactElement, SyntheticEvent } from 'react';
-import { useColorScheme } from 'react-native';
-import { fonts, radii, sizes, spacing, typography } from '@/constants/theme';
+import { darkColors, fonts, radii, sizes, spacing, typography } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
 import { MAX_DAY, MIN_DAY } from '@domain/days';
 import type { DateTimeInputProps } from './dateTimeInputProps';
@@ -13,7 +12,7 @@ export function DateTimeInput({
   onChange,
 }: DateTimeInputProps): ReactElement {
   const colors = useColors();
-  const colorScheme = useColorScheme();
+  const colorScheme = colors === darkColors ? 'dark' : 'light';
 
   // An impossible date reads as "". It is passed on as such to fail validation, unlike null.
   function reportValue({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void {

@@ -7,12 +7,18 @@ import { Banner } from '../feedback/Banner';
 import { ChoiceField } from './ChoiceField';
 import { FormScreen } from './FormScreen';
 
+interface EntryFormScreenProps<Fields extends { horseId: string }>
+  extends SubmitForm<Fields>, PropsWithChildren {
+  onHorseChanged?(): void;
+}
+
 /** A form that starts with the horse, and disables Save until one is picked. */
 export function EntryFormScreen<Fields extends { horseId: string }>({
   form: { control },
   submission,
+  onHorseChanged,
   children,
-}: PropsWithChildren<SubmitForm<Fields>>): ReactElement {
+}: EntryFormScreenProps<Fields>): ReactElement {
   const navigation = useAppNavigation();
   const horses = useHorses() ?? [];
   const name = 'horseId' as Path<Fields>;
@@ -34,6 +40,7 @@ export function EntryFormScreen<Fields extends { horseId: string }>({
           label="Horse"
           hint={hasHorse ? undefined : 'Pick one to save'}
           choices={horses.map((horse) => ({ value: horse.id, label: horse.name }))}
+          onChanged={onHorseChanged}
         />
       )}
       {children}

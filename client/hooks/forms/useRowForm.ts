@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useToday } from '@/contexts/clock';
 import { buildSaveSchema, type Collection, type StoredRow } from '@domain/collection';
-import { useRowWrites } from '../useRowWrites';
+import { useRowWriter } from '../useRowWriter';
 import { useChangeTracker } from './useChangeTracker';
 import { useSubmitForm, type SubmitForm } from './useSubmitForm';
 
@@ -24,7 +24,7 @@ export function useRowForm<Fields extends FieldValues, Row extends StoredRow & F
   onSaved,
 }: RowFormOptions<Fields, Row>): SubmitForm<Fields> {
   const today = useToday();
-  const { createRow, updateRow } = useRowWrites(collection);
+  const { createRow, updateRow } = useRowWriter(collection);
   // Generated once, so that a retried create targets the same row.
   const [id] = useState(() => existing?.id ?? randomUUID());
   // A refetch may replace `existing`, but the form edits the version that it opened with.

@@ -27,3 +27,8 @@ export function buildListKeyPrefix(collection: Collection): string[] {
 export function buildRowKey(collection: Collection, id: string): string[] {
   return [collection.path, 'row', id];
 }
+
+/** A report is data that the server derives from rows. Every write invalidates all reports. */
+export function buildReportKey(path: string, query: object = {}): unknown[] {
+  return [...REPORT_KEY_PREFIX, path, query];
+}

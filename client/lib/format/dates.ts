@@ -1,5 +1,5 @@
-import { getLocales } from 'expo-localization';
-import { countDaysBetween, getYear, type Day } from '@domain/days';
+import { getCalendars, getLocales } from 'expo-localization';
+import { countDaysBetween, getYear, toDay, type Day } from '@domain/days';
 
 const locale = getLocales()[0].languageTag;
 
@@ -35,4 +35,20 @@ const RELATIVE_DAY_LABELS = new Map([
 
 export function formatRelativeDay(day: Day, today: Day): string {
   return RELATIVE_DAY_LABELS.get(countDaysBetween(today, day)) ?? formatShortDay(day, today);
+}
+
+/** Creates the formatter on every call, because it captures the current time zone. */
+export function formatTime(date: Date): string {
+  const [{ uses24hourClock }] = getCalendars();
+  if (uses24hourClock === null) return date.toLocaleTimeString(locale, { timeStyle: 'short' });
+  return date.toLocaleTimeString(locale, {
+    hour: uses24hourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
+    hourCycle: uses24hourClock ? 'h23' : 'h12',
+  });
+}
+
+/** "Tue 16 Feb at 09:00". */
+export function formatDayAndTime(date: Date, today: Day): string {
+  return `${formatShortDay(toDay(date), today)} at ${formatTime(date)}`;
 }

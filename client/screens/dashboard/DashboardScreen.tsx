@@ -3,9 +3,11 @@ import { Illustration } from '@/components/art/Illustration';
 import { QuickActions } from '@/components/entries/QuickActions';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryView } from '@/components/feedback/QueryView';
+import { NextFollowUp } from '@/components/followUps/NextFollowUp';
 import { IconButton } from '@/components/IconButton';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { TabScreen } from '@/components/layout/TabScreen';
+import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { useNow } from '@/contexts/clock';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHorseList } from '@/hooks/useHorses';
@@ -45,7 +47,12 @@ export function DashboardScreen(): ReactElement {
                 }}
               />
             ) : (
-              <QuickActions />
+              <>
+                <NextFollowUp>
+                  <PermissionBanner />
+                </NextFollowUp>
+                <QuickActions />
+              </>
             )}
           </ScrollScreen>
         )}

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { Illustration } from '@/components/art/Illustration';
-import { ChipRow } from '@/components/Chip';
+import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { HorseFilterChip } from '@/components/HorseFilterChip';
 import { PagedList } from '@/components/layout/PagedList';
 import { TabScreen } from '@/components/layout/TabScreen';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDueFollowUpCount } from '@/hooks/useFollowUps';
 import { useFilteredHorse, useHorseLookup } from '@/hooks/useHorses';
 import { useOpenEntryForm } from '@/hooks/useOpenEntryForm';
 import { usePagedRows } from '@/hooks/useRows';
@@ -13,6 +15,8 @@ import { HealthRecordRow } from './HealthRecordRow';
 
 export function HealthListScreen(): ReactElement {
   const horseId = useFilteredHorse()?.id;
+  const navigation = useAppNavigation();
+  const dueCount = useDueFollowUpCount(horseId);
   const findHorse = useHorseLookup();
   const list = usePagedRows(healthRecordCollection, { horseId });
   const openEntryForm = useOpenEntryForm();
@@ -24,6 +28,11 @@ export function HealthListScreen(): ReactElement {
       toolbar={
         <ChipRow>
           <HorseFilterChip />
+          <Chip
+            icon="bell"
+            label={dueCount > 0 ? `Follow-ups · ${dueCount} due` : 'Follow-ups'}
+            onPress={() => navigation.navigate('FollowUps', { horseId })}
+          />
         </ChipRow>
       }
       addAction={{ label: 'Add health record', onPress: addRecord }}

@@ -11,6 +11,8 @@ import { useRow } from '@/hooks/useRows';
 import { formatLongDay } from '@/lib/format/dates';
 import type { ScreenProps } from '@/types/routes';
 import { HEALTH_TYPE_LABELS, healthRecordCollection } from '@domain/healthRecord';
+import { FollowUpSection } from './FollowUpSection';
+import { RecheckTimeline } from './RecheckTimeline';
 
 export function HealthRecordDetailScreen({
   navigation,
@@ -33,10 +35,11 @@ export function HealthRecordDetailScreen({
               Horse: findHorse(record.horseId)?.name,
               Type: HEALTH_TYPE_LABELS[record.type],
               'Health rating': `${record.rating} / 10`,
-              'Follow-up': record.followUpDate && formatLongDay(record.followUpDate),
             }}
             notes={record.notes}
           />
+          <FollowUpSection record={record} />
+          <RecheckTimeline recordId={id} />
           <DetailActions
             collection={healthRecordCollection}
             id={id}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { HEALTH_TYPE_ICONS } from '@/components/entries/typeIcons';
+import { FollowUpTag } from '@/components/followUps/FollowUpTag';
 import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { RatingBadge } from '@/components/RatingBadge';
-import { Tag } from '@/components/Tag';
 import { useToday } from '@/contexts/clock';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { formatRelativeDay, formatShortDay } from '@/lib/format/dates';
+import { formatRelativeDay } from '@/lib/format/dates';
 import { joinDetails } from '@/lib/format/text';
 import { HEALTH_TYPE_LABELS, type HealthRecord } from '@domain/healthRecord';
 
@@ -19,7 +19,7 @@ interface HealthRecordRowProps {
 export function HealthRecordRow({ record, horseName }: HealthRecordRowProps): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
-  const { id, type, title, date, rating, followUpDate } = record;
+  const { id, type, title, date, rating } = record;
 
   return (
     <Card isFlush>
@@ -30,9 +30,7 @@ export function HealthRecordRow({ record, horseName }: HealthRecordRowProps): Re
         trailing={<RatingBadge rating={rating} />}
         onPress={() => navigation.navigate('HealthRecordDetail', { id })}
       >
-        {followUpDate && (
-          <Tag icon="bell" color="muted" label={formatShortDay(followUpDate, today)} />
-        )}
+        <FollowUpTag record={record} />
       </ListRow>
     </Card>
   );

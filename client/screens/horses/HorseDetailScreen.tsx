@@ -4,6 +4,7 @@ import { DetailHeader } from '@/components/entries/DetailHeader';
 import { FactCard } from '@/components/entries/FactCard';
 import { QuickActions } from '@/components/entries/QuickActions';
 import { QueryView } from '@/components/feedback/QueryView';
+import { NextFollowUp } from '@/components/followUps/NextFollowUp';
 import { IconBadge } from '@/components/IconBadge';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/Section';
@@ -27,6 +28,7 @@ export function HorseDetailScreen({ navigation, route }: ScreenProps<'HorseDetai
             subtitle={joinDetails(horse.breed, formatAge(horse.birthYear, today))}
           />
           <QuickActions horseId={id} />
+          <NextFollowUp horseId={id} />
           <Section title="Profile">
             <FactCard
               facts={{

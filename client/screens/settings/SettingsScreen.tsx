@@ -10,14 +10,17 @@ import { useToast } from '@/contexts/toast';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useAccountExport } from '@/hooks/useExport';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useOpenPrivacyPolicy } from '@/hooks/useOpenPrivacyPolicy';
 import { useProfile } from '@/hooks/useProfile';
 import type { ScreenProps } from '@/types/routes';
+import { PERMISSION_LABELS } from './permissionLabels';
 import { SettingsRow } from './SettingsRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { displayName, email } = useProfile();
   const { signOut, signOutOtherDevices } = useAccount();
+  const { permission } = useNotificationPermission();
   const showDialog = useDialog();
   const showToast = useToast();
   const openPrivacyPolicy = useOpenPrivacyPolicy();
@@ -59,6 +62,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           title="Contact details"
           subtitle="You, your yard and who to call"
           onPress={() => navigation.navigate('ContactDetails')}
+        />
+        <SettingsRow
+          icon="bell"
+          title="Notifications"
+          subtitle={permission && PERMISSION_LABELS[permission]}
+          onPress={() => navigation.navigate('NotificationSettings')}
         />
       </Card>
       <Section title="Security">

@@ -1,12 +1,6 @@
 import type { TestUser } from '../../support/testUser';
 import { CONTRACT_TARGETS } from '../support/sharedServer';
 
-async function readAllPages(user: TestUser, path: string, query = {}) {
-  const { items, nextCursor } = (await user.get(path, { limit: 2, ...query })).body;
-  if (nextCursor === null) return items;
-  return [...items, ...(await readAllPages(user, path, { ...query, cursor: nextCursor }))];
-}
-
 describe.each(CONTRACT_TARGETS)('lists on the $name', ({ createUser }) => {
   let user: TestUser;
   let horseId: string;
@@ -19,7 +13,7 @@ describe.each(CONTRACT_TARGETS)('lists on the $name', ({ createUser }) => {
   test('horses sort by name regardless of case and accents', async () => {
     for (const name of ['Zola', 'élan', 'bramble', 'Fern']) await user.createHorse({ name });
 
-    const horses = await readAllPages(user, '/horses');
+    const horses = await user.listAll('/horses', { limit: 2 });
 
     expect(horses.map(({ name }) => name)).toEqual(['bramble', 'élan', 'Fern', 'Juniper', 'Zola']);
   });
@@ -33,13 +27,13 @@ describe.each(CONTRACT_TARGETS)('lists on the $name', ({ createUser }) => {
     });
 
     test('sorts by newest day, then latest created', async () => {
-      const rows = await readAllPages(user, path);
+      const rows = await user.listAll(path, { limit: 2 });
 
       expect(rows.map(({ rating }) => rating)).toEqual([5, 2, 4, 1, 3]);
     });
 
     test('includes both ends of a date range', async () => {
-      const rows = await readAllPages(user, path, { from: '2026-05-02', to: '2026-05-03' });
+      const rows = await user.listAll(path, { from: '2026-05-02', to: '2026-05-03' });
 
       expect(rows.map(({ rating }) => rating)).toEqual([2, 4, 1]);
     });

@@ -10,6 +10,7 @@ export const PROTECTED_ROUTES = [
   'PATCH /me',
   'DELETE /me',
   'GET /me/export',
+  'GET /health-records/:id/rechecks',
   ...COLLECTION_PATHS.flatMap((path) => [
     `GET ${path}`,
     `POST ${path}`,

@@ -103,6 +103,19 @@ export class AppPage {
     await this.page.unroute(isApiUrl);
   }
 
+  async setNotificationPermission(permission: string) {
+    await this.page.evaluate((value) => globalThis.reminders.setPermission(value), permission);
+  }
+
+  /** Waits until the pending notifications are at exactly `expected`, as `YYYY-MM-DDTHH:mm` in UTC. */
+  async expectPendingTimes(expected: string[]) {
+    const listPendingTimes = async () => {
+      const pending = await this.page.evaluate(() => globalThis.reminders.listPending());
+      return pending.map(({ at }) => at.toISOString().slice(0, 16)).sort();
+    };
+    await expect.poll(listPendingTimes).toEqual(expected);
+  }
+
   dumpStorage() {
     return this.page.evaluate(() => JSON.stringify(localStorage));
   }

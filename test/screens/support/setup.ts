@@ -42,8 +42,21 @@ jest.mock(
   'expo-notifications/build/NotificationChannelManager',
   () => jest.requireActual('./nativeNotifications').channelManager,
 );
+jest.mock(
+  'expo-notifications/build/NotificationScheduler',
+  () => jest.requireActual('./nativeNotifications').scheduler,
+);
+jest.mock(
+  'expo-notifications/build/NotificationPresenterModule',
+  () => jest.requireActual('./nativeNotifications').presenter,
+);
+jest.mock(
+  'expo-notifications/build/NotificationsEmitterModule',
+  () => jest.requireActual('./nativeNotifications').emitterModule,
+);
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({ startActivity: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({

@@ -1,0 +1,62 @@
+import type { SendRequest } from '@/types/apiClient';
+import type { Collection, ListFilters, StoredRow } from '@domain/collection';
+import { healthRecordCollection, type FollowUp } from '@domain/healthRecord';
+import { horseCollection, type Horse } from '@domain/horse';
+import { fetchAllRows } from '../collectionRequests';
+
+/** The rows that notifications are planned from. The device stores them whole. */
+export interface PlanInputs {
+  horses: Horse[];
+  followUps: Omit<FollowUp, 'notes'>[];
+}
+
+/** A saved row, or a deleted one if `row` is undefined. */
+export interface RowChange {
+  collection: Collection;
+  id: string;
+  row: StoredRow | undefined;
+}
+
+type InputRow = StoredRow & { horseId?: string; notes?: string };
+
+const SOURCES: { name: keyof PlanInputs; collection: Collection; filters: ListFilters }[] = [
+  { name: 'horses', collection: horseCollection, filters: {} },
+  { name: 'followUps', collection: healthRecordCollection, filters: { followUp: 'open' } },
+];
+
+export const EMPTY_PLAN_INPUTS: PlanInputs = { horses: [], followUps: [] };
+
+// No notification shows the notes, and they could exceed Android's limit for a stored value.
+function omitNotes({ notes: _notes, ...row }: InputRow): InputRow {
+  return row;
+}
+
+export async function fetchPlanInputs(sendRequest: SendRequest): Promise<PlanInputs> {
+  const entries = SOURCES.map(async ({ name, collection, filters }) => [
+    name,
+    (await fetchAllRows(sendRequest, collection, filters)).map(omitNotes),
+  ]);
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+export function affectsPlan(change: RowChange): boolean {
+  return SOURCES.some(({ collection }) => collection === change.collection);
+}
+
+export function patchPlanInputs(inputs: PlanInputs, change: RowChange): PlanInputs {
+  const deletedHorseId = change.collection === horseCollection && !change.row ? change.id : null;
+
+  const entries = SOURCES.map(({ name, collection, filters }) => {
+    const storedRows: InputRow[] = inputs[name];
+    const rows = storedRows.filter(({ horseId }) => horseId !== deletedHorseId);
+    if (collection !== change.collection) return [name, rows];
+
+    const otherRows = rows.filter(({ id }) => id !== change.id);
+    const { row } = change;
+    return [
+      name,
+      row && collection.matchesFilters(row, filters) ? [...otherRows, omitNotes(row)] : otherRows,
+    ];
+  });
+  return Object.fromEntries(entries);
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { toChoices } from '@/components/ChoiceChips';
+import { ChoiceField } from '@/components/forms/ChoiceField';
+import { EntryDateField } from '@/components/forms/EntryDateField';
+import { EntryFormScreen } from '@/components/forms/EntryFormScreen';
+import { RatingField } from '@/components/forms/RatingField';
+import { TextField } from '@/components/forms/TextField';
+import { useToday } from '@/contexts/clock';
+import { useCloseForm } from '@/hooks/forms/useCloseForm';
+import { useRowForm } from '@/hooks/forms/useRowForm';
+import { useInitialHorseId } from '@/hooks/useHorses';
+import { useRecentEntries } from '@/hooks/useRecentEntries';
+import {
+  HEALTH_TYPE_LABELS,
+  healthRecordCollection,
+  type HealthRecord,
+  type HealthRecordFields,
+} from '@domain/healthRecord';
+import { FollowUpFields } from './FollowUpFields';
+import { RecheckField } from './RecheckField';
+import { TitleField } from './TitleField';
+import { useKeepFollowUpInterval } from './useKeepFollowUpInterval';
+
+interface HealthRecordFormProps {
+  existing?: HealthRecord;
+  prefill: Partial<HealthRecordFields>;
+}
+
+export function HealthRecordForm({ existing, prefill }: HealthRecordFormProps): ReactElement {
+  const rowForm = useRowForm({
+    collection: healthRecordCollection,
+    existing,
+    prefill: {
+      date: useToday(),
+      title: '',
+      ...prefill,
+      horseId: useInitialHorseId(prefill.horseId),
+    },
+    onSaved: useCloseForm('Health record saved'),
+  });
+  const { form } = rowForm;
+  const { control } = form;
+  const horseId = useWatch({ control, name: 'horseId' });
+  const [lastRecord] = useRecentEntries(healthRecordCollection, { horseId });
+  useKeepFollowUpInterval(form);
+
+  return (
+    <EntryFormScreen {...rowForm} onHorseChanged={() => form.setValue('recheckOfId', null)}>
+      <ChoiceField
+        control={control}
+        name="type"
+        label="Type"
+        choices={toChoices(HEALTH_TYPE_LABELS)}
+      />
+      {!existing && <RecheckField control={control} />}
+      <TitleField form={form} />
+      <RatingField
+        control={control}
+        name="rating"
+        label="Health rating"
+        lastRating={horseId && !existing ? lastRecord?.rating : undefined}
+      />
+      <EntryDateField control={control} name="date" label="Date" />
+      <FollowUpFields control={control} existing={existing} />
+      <TextField multiline control={control} name="notes" label="Notes" hint="Optional" />
+    </EntryFormScreen>
+  );
+}
