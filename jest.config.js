@@ -1,6 +1,8 @@
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/client/$1',
   '^@domain/(.*)$': '<rootDir>/domain/$1',
+  // The source that Metro resolves. The worklets plugin cannot process the CommonJS build.
+  '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
 };
 
 // These packages ship only ES modules or untranspiled source.
@@ -22,7 +24,10 @@ function defineProject(displayName, directory, options) {
 function definePhoneProject(platform) {
   return defineProject(platform, 'screens', {
     preset: `jest-expo/${platform}`,
-    setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/britishLocale.ts',
+      '<rootDir>/test/screens/support/setup.ts',
+    ],
   });
 }
 
@@ -30,7 +35,12 @@ module.exports = {
   testTimeout: 60_000,
   maxWorkers: '100%',
   projects: [
-    defineProject('unit', 'unit', { setupFilesAfterEnv: ['<rootDir>/test/support/fastCheck.ts'] }),
+    defineProject('unit', 'unit', {
+      setupFilesAfterEnv: [
+        '<rootDir>/test/support/britishLocale.ts',
+        '<rootDir>/test/support/fastCheck.ts',
+      ],
+    }),
     defineProject('api', 'api', {
       globalSetup: '<rootDir>/test/api/support/globalSetup.ts',
       globalTeardown: '<rootDir>/test/api/support/globalTeardown.ts',

@@ -25,6 +25,8 @@ export interface ListFilters {
   from?: string;
   to?: string;
   followUp?: 'open';
+  type?: string;
+  q?: string;
 }
 
 export interface RuleContext<Fields> {

@@ -50,3 +50,13 @@ export function getWorldwideToday(now: Date): DayRange {
     new Date(now.getTime() + hours * HOUR_MS).toISOString().slice(0, 10);
   return { from: getDayAtOffset(MIN_UTC_OFFSET_HOURS), to: getDayAtOffset(MAX_UTC_OFFSET_HOURS) };
 }
+
+/** Returns the `dayCount` days that end on `today`. */
+export function getLastDays(dayCount: number, today: Day): DayRange {
+  return { from: addToDay(today, { days: 1 - dayCount }), to: today };
+}
+
+export function clampDay(day: Day, max: Day = MAX_DAY): Day {
+  if (day < MIN_DAY) return MIN_DAY;
+  return day > max ? max : day;
+}

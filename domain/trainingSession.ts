@@ -1,12 +1,13 @@
 import type * as z from 'zod';
 import type { Collection, StoredRow } from './collection';
-import { buildEnumSchema, buildIntegerSchema } from './fields';
+import { buildEnumSchema, buildIntegerSchema, buildTextSchema, MAX_LENGTH } from './fields';
 import {
   compareNewestFirst,
   logEntrySchema,
   logFiltersSchema,
   matchesLogFilters,
 } from './logEntry';
+import { foldText } from './search';
 
 export const TRAINING_TYPE_LABELS = {
   flatWork: 'Flat Work',
@@ -35,8 +36,14 @@ export type TrainingSession = StoredRow & TrainingSessionFields;
 export const trainingSessionCollection: Collection<TrainingSessionFields, TrainingSession> = {
   path: '/training-sessions',
   fieldsSchema,
-  filtersSchema: logFiltersSchema,
+  filtersSchema: logFiltersSchema.extend({
+    type: typeSchema.optional(),
+    q: buildTextSchema(MAX_LENGTH.other).optional(),
+  }),
   defaults: { notes: '', durationMin: null },
-  matchesFilters: matchesLogFilters,
+  matchesFilters: (session, filters) =>
+    matchesLogFilters(session, filters) &&
+    (!filters.type || session.type === filters.type) &&
+    (!filters.q || foldText(session.notes).includes(foldText(filters.q))),
   compareRows: compareNewestFirst,
 };

@@ -3,10 +3,8 @@ import express, { json, type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import sql from 'sql-template-tag';
 import { horseCollection } from '@domain/horse';
-import { trainingSessionCollection } from '@domain/trainingSession';
 import type { ServerContext } from './context';
 import { horseStore } from './db/horses';
-import { trainingSessionStore } from './db/trainingSessions';
 import { NotFoundError } from './errors';
 import { identifyCaller } from './http/authentication';
 import { handleErrors } from './http/errorHandler';
@@ -18,6 +16,7 @@ import { createHealthRecordRouter } from './routes/healthRecords';
 import { createLegalPagesRouter } from './routes/legalPages';
 import { createMeRouter } from './routes/me';
 import { createPasswordRouter } from './routes/passwords';
+import { createTrainingSessionRouter } from './routes/trainingSessions';
 import { createWebAppRouter } from './routes/webApp';
 
 export interface AppOptions {
@@ -74,10 +73,7 @@ export function createApp(context: ServerContext, options: AppOptions): Express 
   app.use('/me', createMeRouter(context));
   app.use('/horses', createCollectionRouter(db, horseCollection, horseStore));
   app.use('/health-records', createHealthRecordRouter(db));
-  app.use(
-    '/training-sessions',
-    createCollectionRouter(db, trainingSessionCollection, trainingSessionStore),
-  );
+  app.use('/training-sessions', createTrainingSessionRouter(db));
 
   app.use(() => {
     throw new NotFoundError();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radii, sizes, type ColorName } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
 import type { IconName } from '@/types/icons';
@@ -11,6 +11,7 @@ interface IconButtonProps {
   label: string;
   color?: ColorName;
   isFilled?: boolean;
+  isPending?: boolean;
   onPress(): void;
 }
 
@@ -19,16 +20,22 @@ export function IconButton({
   label,
   color,
   isFilled,
+  isPending,
   onPress,
 }: IconButtonProps): ReactElement {
   const colors = useColors();
   return (
     <Touchable
       aria-label={label}
+      disabled={isPending}
       onPress={onPress}
       style={[styles.button, isFilled && { backgroundColor: colors.surface }]}
     >
-      <Icon name={icon} color={color} />
+      {isPending ? (
+        <ActivityIndicator aria-hidden color={colors.muted} />
+      ) : (
+        <Icon name={icon} color={color} />
+      )}
     </Touchable>
   );
 }

@@ -1,8 +1,10 @@
-import { createContext } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface ToastOptions {
   message: string;
+  /** Turns the toast into a full-width card. */
+  details?: ReactNode;
   action?: { label: string; onPress(): void };
 }
 

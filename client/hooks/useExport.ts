@@ -1,6 +1,7 @@
 import { useToday } from '@/contexts/clock';
 import { useSession } from '@/contexts/session';
 import { shareFile } from '@/lib/sharing';
+import type { ListFilters } from '@domain/collection';
 import { useAction, type Action } from './useAction';
 
 interface ExportOptions {
@@ -26,4 +27,14 @@ function useFileExport({ path, query, name, mimeType }: ExportOptions): Action {
 export function useAccountExport(): Action {
   const name = `trotwell-${useToday()}.json`;
   return useFileExport({ path: '/me/export', name, mimeType: 'application/json' });
+}
+
+export function useDiaryExport(filters: ListFilters): Action {
+  const name = `trotwell-training-${useToday()}.csv`;
+  return useFileExport({
+    path: '/training-sessions/export',
+    query: filters,
+    name,
+    mimeType: 'text/csv',
+  });
 }

@@ -1,11 +1,23 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useSession } from '@/contexts/session';
 import { buildReportKey } from '@/lib/cache/queryKeys';
 
-export function useReport<Report>(path: string, query?: object): UseQueryResult<Report> {
+export interface ReportOptions {
+  isEnabled?: boolean;
+  /** Returns the report of the previous `query` until the current one loads. */
+  keepsPreviousData?: boolean;
+}
+
+export function useReport<Report>(
+  path: string,
+  query?: object,
+  { isEnabled = true, keepsPreviousData }: ReportOptions = {},
+): UseQueryResult<Report> {
   const { sendRequest } = useSession();
   return useQuery({
     queryKey: buildReportKey(path, query),
     queryFn: () => sendRequest<Report>({ method: 'GET', path, query }),
+    enabled: isEnabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

@@ -61,7 +61,7 @@ export class SessionManager {
   async start(auth: AuthResponse): Promise<void> {
     const expiredSession = await accountStorage.read<ExpiredSession>(EXPIRED_SESSION_KEY);
     const isSameUser = expiredSession?.userId === auth.profile.id;
-    await clearAccountData();
+    await clearAccountData(auth.profile.id);
     await this.services.tokenStore.write(auth.token);
     await accountStorage.write(PROFILE_KEY, auth.profile);
     this.activate(auth, isSameUser ? expiredSession.route : undefined);
@@ -117,7 +117,7 @@ export class SessionManager {
     // One failed step must not block the others. The next launch repeats all of them.
     await Promise.allSettled([
       this.services.tokenStore.clear(),
-      clearAccountData(),
+      clearAccountData(expiredSession?.userId),
       this.services.reminders?.clear(),
       deleteSharedFiles(),
     ]);

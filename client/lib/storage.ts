@@ -10,11 +10,21 @@ export interface JsonStorage {
   /** The same keys, for a caller that does its own serialization. */
   textStorage: TextStorage;
   read<Value>(key: string): Promise<Value | undefined>;
+  readAll<Value>(keyPrefix: string): Promise<Value[]>;
   write(key: string, value: unknown): Promise<void>;
   remove(key: string): Promise<void>;
 }
 
 const ACCOUNT_PREFIX = 'account:';
+export const DRAFT_KEY_PREFIX = 'draft:';
+
+function getUserPrefix(userId: string): string {
+  return `${ACCOUNT_PREFIX}${userId}:`;
+}
+
+async function listKeys(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
 
 /** After `signal` aborts, writes are dropped, so a throttled one cannot outlive a sign-out. */
 function createJsonStorage(prefix: string, signal?: AbortSignal): JsonStorage {
@@ -31,6 +41,10 @@ function createJsonStorage(prefix: string, signal?: AbortSignal): JsonStorage {
       const json = await textStorage.getItem(key);
       return json === null ? undefined : JSON.parse(json);
     },
+    async readAll(keyPrefix) {
+      const entries = await AsyncStorage.multiGet(await listKeys(prefix + keyPrefix));
+      return entries.flatMap(([, json]) => (json === null ? [] : [JSON.parse(json)]));
+    },
     write: (key, value) => textStorage.setItem(key, JSON.stringify(value)),
     remove: textStorage.removeItem,
   };
@@ -44,10 +58,13 @@ export const accountStorage = createJsonStorage(ACCOUNT_PREFIX);
 
 /** Holds one user's data for the life of one session. Cleared at sign-out. */
 export function createUserStorage(userId: string, signal: AbortSignal): JsonStorage {
-  return createJsonStorage(`${ACCOUNT_PREFIX}${userId}:`, signal);
+  return createJsonStorage(getUserPrefix(userId), signal);
 }
 
-export async function clearAccountData(): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(ACCOUNT_PREFIX)));
+/** Removes all accounts' data, except the drafts of `draftOwnerId`. */
+export async function clearAccountData(draftOwnerId: string | undefined): Promise<void> {
+  const isKeptDraft = (key: string): boolean =>
+    draftOwnerId !== undefined && key.startsWith(getUserPrefix(draftOwnerId) + DRAFT_KEY_PREFIX);
+  const keys = await listKeys(ACCOUNT_PREFIX);
+  await AsyncStorage.multiRemove(keys.filter((key) => !isKeptDraft(key)));
 }

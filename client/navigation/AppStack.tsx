@@ -9,6 +9,7 @@ import { HealthRecordDetailScreen } from '@/screens/health/HealthRecordDetailScr
 import { HealthRecordFormScreen } from '@/screens/health/HealthRecordFormScreen';
 import { HorseDetailScreen } from '@/screens/horses/HorseDetailScreen';
 import { HorseFormScreen } from '@/screens/horses/HorseFormScreen';
+import { ProgressScreen } from '@/screens/progress/ProgressScreen';
 import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
 import { ContactDetailsScreen } from '@/screens/settings/ContactDetailsScreen';
 import { ContactFormScreen } from '@/screens/settings/ContactFormScreen';
@@ -19,11 +20,13 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SessionDetailScreen } from '@/screens/training/SessionDetailScreen';
 import { SessionFormScreen } from '@/screens/training/SessionFormScreen';
 import type { AppRoutes } from '@/types/routes';
+import { STACK_PRESENTATION } from './stackPresentation';
 import { TabNavigator } from './TabNavigator';
 
 const { Navigator, Screen } = createNativeStackNavigator<AppRoutes>();
 
 const screenOptions: NativeStackNavigationOptions = {
+  presentation: STACK_PRESENTATION,
   headerShadowVisible: false,
   headerTitleAlign: 'center',
   headerBackButtonDisplayMode: 'minimal',
@@ -74,6 +77,7 @@ export function AppStack(): ReactElement {
         component={SessionFormScreen}
         options={buildFormOptions('Log Training', 'Edit Session')}
       />
+      <Screen name="Progress" component={ProgressScreen} options={{ title: 'Progress' }} />
       <Screen name="FollowUps" component={FollowUpsScreen} options={{ title: 'Follow-ups' }} />
       <Screen name="MoveFollowUp" component={MoveFollowUpScreen} options={{ title: 'Move Date' }} />
       <Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />

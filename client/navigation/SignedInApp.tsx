@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DialogHost } from '@/components/feedback/DialogHost';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { HorseFilterProvider } from '@/contexts/horseFilter';
@@ -26,7 +27,9 @@ export default function SignedInApp(): ReactElement {
       <HorseFilterProvider>
         <DialogHost>
           <ToastHost>
-            <OnboardingSwitch />
+            <GestureHandlerRootView>
+              <OnboardingSwitch />
+            </GestureHandlerRootView>
           </ToastHost>
         </DialogHost>
       </HorseFilterProvider>

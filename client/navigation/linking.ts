@@ -44,6 +44,7 @@ export const appLinking: LinkingOptions<AppRoutes> = {
       FollowUps: 'follow-ups',
       MoveFollowUp: 'follow-ups/:id/move',
       TrainingSessionForm: 'training/form',
+      Progress: 'training/progress',
       TrainingSessionDetail: 'training/:id',
       Settings: 'settings',
       ProfileForm: 'settings/profile',

@@ -29,11 +29,12 @@ export type AppRoutes = {
   HorseDetail: { id: string };
   HorseForm: { id?: string } | undefined;
   HealthRecordDetail: { id: string };
-  HealthRecordForm: (EntryFormParams & { recheckOfId?: string }) | undefined;
+  HealthRecordForm: (EntryFormParams & { draftId?: string; recheckOfId?: string }) | undefined;
   FollowUps: { horseId?: string } | undefined;
   MoveFollowUp: { id: string };
   TrainingSessionDetail: { id: string };
-  TrainingSessionForm: EntryFormParams | undefined;
+  TrainingSessionForm: (EntryFormParams & { draftId?: string; repeatOfId?: string }) | undefined;
+  Progress: { horseId?: string } | undefined;
   Settings: undefined;
   ContactDetails: undefined;
   ProfileForm: undefined;

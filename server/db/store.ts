@@ -19,9 +19,11 @@ export interface UpsertResult<Row> {
 /** Validates a request against the stored row, and returns the values to write. */
 export type FieldsParser<Fields> = (previous: Fields | undefined) => Fields;
 
-interface TableDefinition<Row> {
+interface TableDefinition<Fields, Row> {
   tableName: string;
   fieldNames: (keyof Row & string)[];
+  /** Values that are stored with a row but never returned. */
+  buildInternalFields?(fields: Fields): object;
   buildConditions(filters: ListFilters): Sql;
   getSortOrder(filters: ListFilters): SortOrder;
 }
@@ -35,7 +37,7 @@ export class Store<Fields extends object, Row extends StoredRow & Fields> {
   protected readonly table: Sql;
   protected readonly selectList: Sql;
 
-  constructor(private readonly definition: TableDefinition<Row>) {
+  constructor(private readonly definition: TableDefinition<Fields, Row>) {
     const { tableName, fieldNames } = definition;
     this.table = raw(tableName);
     this.selectList = buildSelectList(['id', 'ownerId', ...fieldNames, 'createdAt', 'updatedAt']);
@@ -99,10 +101,11 @@ export class Store<Fields extends object, Row extends StoredRow & Fields> {
   }
 
   protected async upsert(db: Queryable, key: RowKey, fields: Fields): Promise<UpsertResult<Row>> {
+    const values = { ...fields, ...this.definition.buildInternalFields?.(fields) };
     // xmax is 0 only in a row version that an INSERT produced.
     const rows = await db.query<Row & { isCreated?: boolean }>(sql`
-      INSERT INTO ${this.table} ${buildInsertValues({ ...fields, ...key })}
-      ON CONFLICT (owner_id, id) DO UPDATE SET ${buildAssignments(fields)}, updated_at = now()
+      INSERT INTO ${this.table} ${buildInsertValues({ ...values, ...key })}
+      ON CONFLICT (owner_id, id) DO UPDATE SET ${buildAssignments(values)}, updated_at = now()
       RETURNING ${this.selectList}, xmax = 0 AS "isCreated"`);
     const { isCreated = false, ...row } = requireRow(rows);
     return { row: row as Row, isCreated };

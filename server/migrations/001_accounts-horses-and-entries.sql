@@ -56,6 +56,8 @@ CREATE TABLE training_sessions (
   duration_min smallint,
   rating smallint NOT NULL,
   notes text NOT NULL,
+  -- `notes` after foldText() in domain/search.ts.
+  search_text text NOT NULL,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (owner_id, id),
@@ -63,3 +65,4 @@ CREATE TABLE training_sessions (
 );
 CREATE INDEX ON training_sessions (owner_id, date, created_at, id);
 CREATE INDEX ON training_sessions (owner_id, horse_id, date, created_at, id);
+CREATE INDEX ON training_sessions (owner_id, type, date, created_at, id);

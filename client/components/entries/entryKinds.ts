@@ -3,6 +3,7 @@ import type { IconName } from '@/types/icons';
 import type { EntryFormRoute } from '@/types/routes';
 
 interface EntryKindStyle {
+  label: string;
   icon: IconName;
   color: ColorName;
   addLabel: string;
@@ -11,10 +12,17 @@ interface EntryKindStyle {
 
 export const ENTRY_KINDS = {
   training: {
+    label: 'Training',
     icon: 'activity',
     color: 'training',
     addLabel: 'Log training',
     formRoute: 'TrainingSessionForm',
   },
-  health: { icon: 'heart', color: 'health', addLabel: 'Log health', formRoute: 'HealthRecordForm' },
+  health: {
+    label: 'Health',
+    icon: 'heart',
+    color: 'health',
+    addLabel: 'Log health',
+    formRoute: 'HealthRecordForm',
+  },
 } satisfies Record<string, EntryKindStyle>;

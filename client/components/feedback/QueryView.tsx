@@ -16,17 +16,21 @@ export interface QueryState<Data> {
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
-  /** Keeps `children` mounted whatever a refetch returns. A form reports failures when it saves. */
-  isForm?: boolean;
+  /** For `children` that report failures themselves, as a form does when it saves. */
+  ignoresRefetchErrors?: boolean;
   children(data: Data): ReactNode;
 }
 
 /** Renders a screen's loading, failed, deleted and offline states around its content. */
-export function QueryView<Data>({ query, isForm, children }: QueryViewProps<Data>): ReactElement {
+export function QueryView<Data>({
+  query,
+  ignoresRefetchErrors,
+  children,
+}: QueryViewProps<Data>): ReactElement {
   const navigation = useAppNavigation();
   const { data, error, refetch } = query;
 
-  if (isForm && data !== undefined) return <>{children(data)}</>;
+  if (ignoresRefetchErrors && data !== undefined) return <>{children(data)}</>;
 
   if (hasStatus(error, 404)) {
     return (

@@ -4,51 +4,71 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
 import { ToastContext, type ToastOptions } from '@/contexts/toast';
+import { VStack } from '../Stack';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
 
-const TIMEOUT_MS = 2500;
-const TIMEOUT_WITH_ACTION_MS = 8000;
+const SHORT_TIMEOUT_MS = 2500;
+const LONG_TIMEOUT_MS = 10_000;
 // Clears the tab bar and the floating button.
 const BOTTOM_OFFSET = 144;
 
-/** Implements `useToast`. */
+function Toast({
+  message,
+  details,
+  action,
+  onClose,
+}: ToastOptions & { onClose(): void }): ReactElement {
+  const backgroundColor = useColors().text;
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+
+  function runAction(): void {
+    onClose();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.container, { bottom }]}>
+      <View
+        role="status"
+        style={[styles.toast, details ? styles.card : styles.pill, { backgroundColor }]}
+      >
+        <VStack gap="sm" style={styles.body}>
+          <Text variant="label" color="background">
+            {message}
+          </Text>
+          {details}
+        </VStack>
+        {action && <TextButton label={action.label} color="inversePrimary" onPress={runAction} />}
+      </View>
+    </View>
+  );
+}
+
+/** Implements `useToast`. A toast closes after a timeout, or at the next touch elsewhere. */
 export function ToastHost({ children }: PropsWithChildren): ReactElement {
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastOptions>();
+  const closeToast = (): void => setToast(undefined);
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutMs = toast.action ? TIMEOUT_WITH_ACTION_MS : TIMEOUT_MS;
+    const timeoutMs = toast.action || toast.details ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
     const timeoutId = setTimeout(() => setToast(undefined), timeoutMs);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
-  function runAction(): void {
-    setToast(undefined);
-    toast?.action?.onPress();
+  function observeTouch(): boolean {
+    closeToast();
+    return false;
   }
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && (
-        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-          <View
-            role="status"
-            style={[styles.toast, { backgroundColor: colors.text }, !toast.action && styles.inert]}
-          >
-            <Text variant="label" color="background" style={styles.message}>
-              {toast.message}
-            </Text>
-            {toast.action && (
-              <TextButton label={toast.action.label} color="inversePrimary" onPress={runAction} />
-            )}
-          </View>
-        </View>
-      )}
+      <VStack fill onStartShouldSetResponderCapture={observeTouch}>
+        {children}
+      </VStack>
+      {toast && <Toast {...toast} onClose={closeToast} />}
     </ToastContext>
   );
 }
@@ -61,14 +81,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  toast: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.card,
-  },
-  inert: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingVertical: spacing.md },
+  toast: { maxWidth: '100%', paddingHorizontal: spacing.lg, borderRadius: radii.card },
+  pill: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, pointerEvents: 'box-none' },
+  card: { width: 420, alignItems: 'flex-start', paddingTop: spacing.xs },
+  body: { flexShrink: 1, maxWidth: '100%', paddingVertical: spacing.md, pointerEvents: 'none' },
 });

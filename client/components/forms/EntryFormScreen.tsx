@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useWatch, type Path } from 'react-hook-form';
 import type { SubmitForm } from '@/hooks/forms/useSubmitForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -9,6 +9,7 @@ import { FormScreen } from './FormScreen';
 
 interface EntryFormScreenProps<Fields extends { horseId: string }>
   extends SubmitForm<Fields>, PropsWithChildren {
+  header?: ReactNode;
   onHorseChanged?(): void;
 }
 
@@ -16,6 +17,7 @@ interface EntryFormScreenProps<Fields extends { horseId: string }>
 export function EntryFormScreen<Fields extends { horseId: string }>({
   form: { control },
   submission,
+  header,
   onHorseChanged,
   children,
 }: EntryFormScreenProps<Fields>): ReactElement {
@@ -27,6 +29,7 @@ export function EntryFormScreen<Fields extends { horseId: string }>({
 
   return (
     <FormScreen submission={submission} isSaveDisabled={!hasHorse}>
+      {header}
       {horses.length === 0 ? (
         <Banner
           icon="horse"

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useDraft } from '@/hooks/useDrafts';
 import { useHorseList } from '@/hooks/useHorses';
 import { useRow } from '@/hooks/useRows';
+import type { Draft } from '@/lib/drafts';
 import type { Collection, StoredRow } from '@domain/collection';
 import { QueryView } from '../feedback/QueryView';
 
@@ -16,7 +18,7 @@ function ExistingRowLoader<Row extends StoredRow>({
   children,
 }: RowLoaderProps<Row> & { id: string }): ReactElement {
   return (
-    <QueryView isForm query={useRow(collection, id)}>
+    <QueryView ignoresRefetchErrors query={useRow(collection, id)}>
       {children}
     </QueryView>
   );
@@ -31,8 +33,23 @@ export function RowLoader<Row extends StoredRow>(props: RowLoaderProps<Row>): Re
 /** A RowLoader that also waits for the horses. */
 export function EntryFormLoader<Row extends StoredRow>(props: RowLoaderProps<Row>): ReactElement {
   return (
-    <QueryView isForm query={useHorseList().query}>
+    <QueryView ignoresRefetchErrors query={useHorseList().query}>
       {() => <RowLoader {...props} />}
+    </QueryView>
+  );
+}
+
+interface DraftLoaderProps {
+  draftId: string;
+  children(draft: Draft | undefined): ReactNode;
+}
+
+/** Renders a form once the draft and the horses are loaded. */
+export function DraftLoader({ draftId, children }: DraftLoaderProps): ReactElement {
+  const { data: draft, isPending } = useDraft(draftId);
+  return (
+    <QueryView ignoresRefetchErrors query={useHorseList().query}>
+      {() => !isPending && children(draft ?? undefined)}
     </QueryView>
   );
 }

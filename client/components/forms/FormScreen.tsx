@@ -16,8 +16,8 @@ export function FormScreen({
   isSaveDisabled,
   children,
 }: FormScreenProps): ReactElement {
-  const { submit, isPending, error, hasUnsavedChanges } = submission;
-  useLeaveGuard(hasUnsavedChanges);
+  const { submit, isPending, error } = submission;
+  useLeaveGuard(submission);
 
   return (
     <FormLayout

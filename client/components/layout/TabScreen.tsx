@@ -7,6 +7,7 @@ import { Icon } from '../Icon';
 import { HStack, VStack } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { Toolbar } from './Toolbar';
 
 interface TabScreenProps extends PropsWithChildren {
   title: string;
@@ -29,7 +30,7 @@ export function TabScreen({
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top + spacing.md }]}>
-      <View style={styles.header}>
+      <Toolbar>
         <HStack gap="sm" style={styles.titleRow}>
           <VStack fill>
             {overline && <Text color="muted">{overline}</Text>}
@@ -40,7 +41,7 @@ export function TabScreen({
           {headerActions}
         </HStack>
         {toolbar}
-      </View>
+      </Toolbar>
       {addAction && (
         <Touchable
           aria-label={addAction.label}
@@ -57,8 +58,7 @@ export function TabScreen({
 
 const styles = StyleSheet.create({
   screen: { ...contentColumn, flex: 1 },
-  header: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  titleRow: { minHeight: sizes.touchTarget },
+  titleRow: { minHeight: sizes.touchTarget, marginBottom: spacing.xs },
   // It precedes the list in focus order, because an endless list has no end to tab past.
   addButton: {
     position: 'absolute',

@@ -7,12 +7,18 @@ import { useRowWriter } from '../useRowWriter';
 import { useChangeTracker } from './useChangeTracker';
 import { useSubmitForm, type SubmitForm } from './useSubmitForm';
 
-interface RowFormOptions<Fields extends object, Row extends StoredRow> {
+export interface RowForm<Fields extends FieldValues> extends SubmitForm<Fields> {
+  id: string;
+}
+
+export interface RowFormOptions<Fields extends object, Row extends StoredRow> {
   collection: Collection<Fields, Row>;
   /** The row to edit, or undefined to create one. */
   existing: NoInfer<Row> | undefined;
   /** The initial values of a new row. */
   prefill: NoInfer<Partial<Fields>>;
+  newRowId?: string;
+  onBeforeCreate?(id: string, fields: NoInfer<Fields>): void;
   onSaved(row: NoInfer<Row>): void;
 }
 
@@ -21,20 +27,29 @@ export function useRowForm<Fields extends FieldValues, Row extends StoredRow & F
   collection,
   existing,
   prefill,
+  newRowId,
+  onBeforeCreate,
   onSaved,
-}: RowFormOptions<Fields, Row>): SubmitForm<Fields> {
+}: RowFormOptions<Fields, Row>): RowForm<Fields> {
   const today = useToday();
   const { createRow, updateRow } = useRowWriter(collection);
   // Generated once, so that a retried create targets the same row.
-  const [id] = useState(() => existing?.id ?? randomUUID());
+  const [id] = useState(() => existing?.id ?? newRowId ?? randomUUID());
   // A refetch may replace `existing`, but the form edits the version that it opened with.
   const [previous] = useState(existing);
   const pickChanges = useChangeTracker<Fields>(previous ?? {});
 
-  return useSubmitForm({
+  function saveFields(fields: Fields): Promise<Row> {
+    if (previous) return updateRow(id, pickChanges(fields));
+    onBeforeCreate?.(id, fields);
+    return createRow(id, fields);
+  }
+
+  const submitForm = useSubmitForm({
     schema: buildSaveSchema(collection, { today: { from: today, to: today }, previous }),
     defaultValues: previous ?? { ...collection.defaults, ...prefill },
-    send: (fields) => (previous ? updateRow(id, pickChanges(fields)) : createRow(id, fields)),
+    send: saveFields,
     onSuccess: onSaved,
   });
+  return { ...submitForm, id };
 }

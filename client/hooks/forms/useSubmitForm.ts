@@ -17,6 +17,8 @@ export interface Submission {
   /** The failure of the last attempt, unless it is shown at a field. */
   error: unknown;
   hasUnsavedChanges: boolean;
+  /** Present if unsaved changes are kept as a draft. */
+  discardDraft?(): void;
 }
 
 export interface SubmitForm<Fields extends FieldValues> {

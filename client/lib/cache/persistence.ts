@@ -4,6 +4,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+import type { ListFilters } from '@domain/collection';
 import type { JsonStorage } from '../storage';
 import { UNPERSISTED, type ListKey } from './queryKeys';
 
@@ -19,6 +20,11 @@ function isPrimaryList(queryKey: QueryKey): boolean {
   const [, kind, filters, mode] = queryKey as ListKey;
   if (kind !== 'list') return false;
   return mode === 'complete' || Object.values(filters).every((value) => value === undefined);
+}
+
+// Lists and reports both have their filters at index 2.
+function isSearch(queryKey: QueryKey): boolean {
+  return Boolean((queryKey[2] as ListFilters | undefined)?.q);
 }
 
 function compareByPriority(first: PersistedQuery, second: PersistedQuery): number {
@@ -72,7 +78,7 @@ export function buildPersistOptions(
     }),
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>
-        state.data !== undefined && queryKey[0] !== UNPERSISTED,
+        state.data !== undefined && queryKey[0] !== UNPERSISTED && !isSearch(queryKey),
     },
   };
 }

@@ -15,6 +15,8 @@ export const formatWithYear = createDayFormatter({
   month: 'short',
   year: 'numeric',
 });
+export const formatDayAndMonth = createDayFormatter({ day: 'numeric', month: 'short' });
+export const formatShortMonth = createDayFormatter({ month: 'short', year: 'numeric' });
 export const formatLongDay = createDayFormatter({
   weekday: 'long',
   day: 'numeric',

@@ -26,3 +26,7 @@ export function formatGreeting(now: Date): string {
   if (now.getHours() < 12) return 'Good morning';
   return now.getHours() < 18 ? 'Good afternoon' : 'Good evening';
 }
+
+export function formatDecimal(value: number): string {
+  return value.toLocaleString(undefined, { maximumFractionDigits: 1 });
+}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Illustration } from '@/components/art/Illustration';
+import { DraftList } from '@/components/entries/DraftList';
 import { QuickActions } from '@/components/entries/QuickActions';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryView } from '@/components/feedback/QueryView';
@@ -12,13 +13,17 @@ import { useNow } from '@/contexts/clock';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHorseList } from '@/hooks/useHorses';
 import { useProfile } from '@/hooks/useProfile';
+import { useRecentEntries } from '@/hooks/useRecentEntries';
 import { formatGreeting } from '@/lib/format/text';
+import { trainingSessionCollection } from '@domain/trainingSession';
 
 export function DashboardScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { displayName } = useProfile();
   const { query } = useHorseList();
   const now = useNow();
+  // Loaded in advance, so that the training form opens with its defaults.
+  useRecentEntries(trainingSessionCollection, {});
 
   return (
     <TabScreen
@@ -52,6 +57,7 @@ export function DashboardScreen(): ReactElement {
                   <PermissionBanner />
                 </NextFollowUp>
                 <QuickActions />
+                <DraftList />
               </>
             )}
           </ScrollScreen>

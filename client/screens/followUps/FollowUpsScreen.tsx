@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Illustration } from '@/components/art/Illustration';
 import { ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { FollowUpCard } from '@/components/followUps/FollowUpCard';
 import { HorseSelectChip } from '@/components/HorseFilterChip';
 import { PagedList } from '@/components/layout/PagedList';
+import { Toolbar } from '@/components/layout/Toolbar';
 import { ListHeading } from '@/components/ListHeading';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
-import { contentColumn, spacing } from '@/constants/theme';
 import { useToday } from '@/contexts/clock';
 import { useFollowUpList, useOpenFollowUps } from '@/hooks/useFollowUps';
 import { useOpenEntryForm } from '@/hooks/useOpenEntryForm';
@@ -31,7 +30,7 @@ export function FollowUpsScreen({ navigation, route }: ScreenProps<'FollowUps'>)
 
   return (
     <>
-      <View style={styles.toolbar}>
+      <Toolbar>
         <ChipRow>
           <HorseSelectChip
             horseId={horseId}
@@ -39,7 +38,7 @@ export function FollowUpsScreen({ navigation, route }: ScreenProps<'FollowUps'>)
           />
         </ChipRow>
         <PermissionBanner />
-      </View>
+      </Toolbar>
       <PagedList
         key={horseId}
         list={list}
@@ -67,7 +66,3 @@ export function FollowUpsScreen({ navigation, route }: ScreenProps<'FollowUps'>)
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { ...contentColumn, gap: spacing.xs, paddingHorizontal: spacing.lg },
-});

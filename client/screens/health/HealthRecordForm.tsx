@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { toChoices } from '@/components/ChoiceChips';
+import { DraftList } from '@/components/entries/DraftList';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { EntryDateField } from '@/components/forms/EntryDateField';
 import { EntryFormScreen } from '@/components/forms/EntryFormScreen';
@@ -8,9 +9,10 @@ import { RatingField } from '@/components/forms/RatingField';
 import { TextField } from '@/components/forms/TextField';
 import { useToday } from '@/contexts/clock';
 import { useCloseForm } from '@/hooks/forms/useCloseForm';
-import { useRowForm } from '@/hooks/forms/useRowForm';
+import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import { useInitialHorseId } from '@/hooks/useHorses';
 import { useRecentEntries } from '@/hooks/useRecentEntries';
+import type { Draft } from '@/lib/drafts';
 import {
   HEALTH_TYPE_LABELS,
   healthRecordCollection,
@@ -24,11 +26,18 @@ import { useKeepFollowUpInterval } from './useKeepFollowUpInterval';
 
 interface HealthRecordFormProps {
   existing?: HealthRecord;
-  prefill: Partial<HealthRecordFields>;
+  draft?: Draft;
+  prefill?: Partial<HealthRecordFields>;
 }
 
-export function HealthRecordForm({ existing, prefill }: HealthRecordFormProps): ReactElement {
-  const rowForm = useRowForm({
+export function HealthRecordForm({
+  existing,
+  draft,
+  prefill = {},
+}: HealthRecordFormProps): ReactElement {
+  const rowForm = useDraftForm({
+    kind: 'health',
+    draft,
     collection: healthRecordCollection,
     existing,
     prefill: {
@@ -46,7 +55,11 @@ export function HealthRecordForm({ existing, prefill }: HealthRecordFormProps): 
   useKeepFollowUpInterval(form);
 
   return (
-    <EntryFormScreen {...rowForm} onHorseChanged={() => form.setValue('recheckOfId', null)}>
+    <EntryFormScreen
+      {...rowForm}
+      header={!existing && !draft && <DraftList openForm={{ kind: 'health', id: rowForm.id }} />}
+      onHorseChanged={() => form.setValue('recheckOfId', null)}
+    >
       <ChoiceField
         control={control}
         name="type"

@@ -1,11 +1,17 @@
 import type { ReactElement } from 'react';
-import { EntryFormLoader } from '@/components/forms/FormLoader';
+import { DraftLoader, EntryFormLoader } from '@/components/forms/FormLoader';
 import type { ScreenProps } from '@/types/routes';
 import { healthRecordCollection } from '@domain/healthRecord';
 import { HealthRecordForm } from './HealthRecordForm';
 
 export function HealthRecordFormScreen({ route }: ScreenProps<'HealthRecordForm'>): ReactElement {
-  const { id, horseId, recheckOfId } = route.params ?? {};
+  const { id, horseId, draftId, recheckOfId } = route.params ?? {};
+
+  if (draftId) {
+    return (
+      <DraftLoader draftId={draftId}>{(draft) => <HealthRecordForm draft={draft} />}</DraftLoader>
+    );
+  }
 
   if (recheckOfId) {
     return (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
 import { DetailActions } from '@/components/entries/DetailActions';
 import { DetailHeader } from '@/components/entries/DetailHeader';
 import { FactCard } from '@/components/entries/FactCard';
@@ -42,7 +43,14 @@ export function SessionDetailScreen({
             id={id}
             deleteTitle="Delete this session?"
             onEdit={() => navigation.navigate('TrainingSessionForm', { id })}
-          />
+          >
+            <Button
+              label="Log again"
+              icon="repeat"
+              variant="secondary"
+              onPress={() => navigation.replace('TrainingSessionForm', { repeatOfId: id })}
+            />
+          </DetailActions>
         </ScrollScreen>
       )}
     </QueryView>

@@ -10,6 +10,8 @@ export const PROTECTED_ROUTES = [
   'PATCH /me',
   'DELETE /me',
   'GET /me/export',
+  'GET /training-sessions/stats',
+  'GET /training-sessions/export',
   'GET /health-records/:id/rechecks',
   ...COLLECTION_PATHS.flatMap((path) => [
     `GET ${path}`,

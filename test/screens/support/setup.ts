@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
 import { resetDevice } from './device';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -59,10 +60,7 @@ jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false
 jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({ startActivity: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-GB', regionCode: 'GB' }],
-  getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
-}));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
   ...jest.requireActual('./nativeSecureStore'),
 }));

@@ -1,0 +1,1 @@
+export const DAY_COUNT_CHOICES = [30, 90, 365].map((value) => ({ value, label: `${value} days` }));

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { Illustration } from '@/components/art/Illustration';
+import { Card } from '@/components/Card';
+import { BarChart } from '@/components/charts/BarChart';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryView } from '@/components/feedback/QueryView';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { Section } from '@/components/Section';
+import { StatGrid } from '@/components/StatGrid';
+import { useOpenEntryForm } from '@/hooks/useOpenEntryForm';
+import { useTrainingStats } from '@/hooks/useTrainingStats';
+import { formatDayAndMonth, formatShortMonth } from '@/lib/format/dates';
+import { choosePeriod, listPeriodStarts } from '@/lib/training/periods';
+import { countDaysBetween, getYear, type Day, type DayRange } from '@domain/days';
+import type { Period, TrainingStats } from '@domain/trainingStats';
+import { TypeMix } from './TypeMix';
+
+const PERIOD_FORMATTERS: Record<Period, (start: Day) => string> = {
+  week: formatDayAndMonth,
+  month: formatShortMonth,
+  year: (start) => String(getYear(start)),
+};
+
+interface ProgressReportProps {
+  horseId: string | undefined;
+  range: DayRange;
+}
+
+export function ProgressReport({ horseId, range }: ProgressReportProps): ReactElement {
+  const openEntryForm = useOpenEntryForm();
+  const period = choosePeriod(range);
+  const query = useTrainingStats({ horseId, ...range }, period);
+
+  function renderStats(stats: TrainingStats): ReactElement {
+    const restDayCount = countDaysBetween(range.from, range.to) + 1 - stats.daysTrained;
+    const bars = listPeriodStarts(range, period).map((start) => ({
+      label: PERIOD_FORMATTERS[period](start),
+      value: stats.byPeriod.find((totals) => totals.start === start)?.minutes ?? 0,
+    }));
+
+    return (
+      <>
+        <StatGrid
+          stats={{
+            Sessions: stats.count,
+            Hours: stats.minutes / 60,
+            'Average rating': stats.averageRating,
+            ...(horseId && { 'Rest days': restDayCount }),
+          }}
+        />
+        <Section title={`Minutes per ${period}`}>
+          <Card>
+            <BarChart bars={bars} formatValue={(minutes) => `${minutes.toLocaleString()} min`} />
+          </Card>
+        </Section>
+        <Section title="Mix of work">
+          <TypeMix stats={stats} />
+        </Section>
+      </>
+    );
+  }
+
+  const emptyState = (
+    <EmptyState
+      art={<Illustration name="training" />}
+      title="No sessions in this time"
+      message="Choose a longer range, or log today’s work."
+      action={{
+        label: 'Log training',
+        onPress: () => openEntryForm('TrainingSessionForm', horseId),
+      }}
+    />
+  );
+
+  return (
+    <QueryView query={query}>
+      {(stats) => (
+        <ScrollScreen tabIndex={0}>
+          {stats.count > 0 ? renderStats(stats) : emptyState}
+        </ScrollScreen>
+      )}
+    </QueryView>
+  );
+}
