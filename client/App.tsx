@@ -5,7 +5,7 @@ import Feather from '@react-native-vector-icons/feather/fonts/Feather.ttf';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorScreen } from '@/components/feedback/ErrorScreen';
@@ -14,6 +14,7 @@ import { ClockProvider } from '@/contexts/clock';
 import { ServicesContext } from '@/contexts/services';
 import { SessionProvider } from '@/contexts/session';
 import { ThemeProvider } from '@/contexts/theme';
+import { addFailureReporting, reportError } from '@/lib/crashReports';
 import { connectDeviceEvents } from '@/lib/deviceEvents';
 import { SessionSwitch } from '@/navigation/SessionSwitch';
 import type { Services } from '@/types/services';
@@ -25,14 +26,25 @@ connectDeviceEvents();
 
 export function App({ services }: { services: Services }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const { crashReporter } = services;
+  const reportingServices = useMemo(
+    () => ({
+      ...services,
+      apiClient: addFailureReporting(services.apiClient, services.crashReporter),
+    }),
+    [services],
+  );
 
   return (
-    <ErrorBoundary FallbackComponent={ErrorScreen}>
+    <ErrorBoundary
+      FallbackComponent={ErrorScreen}
+      onError={(error) => reportError(crashReporter, error)}
+    >
       <StatusBar style="auto" />
       <ThemeProvider>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <ServicesContext value={services}>
+            <ServicesContext value={reportingServices}>
               <ClockProvider>
                 <SessionProvider>
                   {(areFontsLoaded || fontError) && <SessionSwitch />}

@@ -27,11 +27,13 @@ export interface ListFilters {
   followUp?: 'open';
   type?: string;
   q?: string;
+  status?: string;
+  order?: 'asc' | 'desc';
 }
 
 export interface RuleContext<Fields> {
-  /** The days that the user's today can be: one on the device, up to three on the server. */
-  today: DayRange;
+  /** The days that `date` can fall on for the user. The server does not know their time zone. */
+  getPossibleDays(date: Date): DayRange;
   /** The stored values, or undefined for a new row. */
   previous: Fields | undefined;
 }

@@ -44,10 +44,10 @@ export function getYear(day: Day): number {
   return Number(day.slice(0, 4));
 }
 
-/** Returns the range of days that are "today" in some time zone at `now`. */
-export function getWorldwideToday(now: Date): DayRange {
+/** Returns the range of days that `date` falls on across all time zones. */
+export function getWorldwideDays(date: Date): DayRange {
   const getDayAtOffset = (hours: number): Day =>
-    new Date(now.getTime() + hours * HOUR_MS).toISOString().slice(0, 10);
+    new Date(date.getTime() + hours * HOUR_MS).toISOString().slice(0, 10);
   return { from: getDayAtOffset(MIN_UTC_OFFSET_HOURS), to: getDayAtOffset(MAX_UTC_OFFSET_HOURS) };
 }
 
@@ -59,4 +59,18 @@ export function getLastDays(dayCount: number, today: Day): DayRange {
 export function clampDay(day: Day, max: Day = MAX_DAY): Day {
   if (day < MIN_DAY) return MIN_DAY;
   return day > max ? max : day;
+}
+
+export function getLocalDays(date: Date): DayRange {
+  return { from: toDay(date), to: toDay(date) };
+}
+
+/** Returns the local clock time of `date` as `HH:mm`. */
+export function toClockTime(date: Date): string {
+  return formatISO(date, { representation: 'time' }).slice(0, 5);
+}
+
+/** Returns the moment at which the local clock shows `clockTime` on `day`. */
+export function combineDayAndTime(day: Day, clockTime: string): Date {
+  return parseISO(`${day}T${clockTime}`);
 }

@@ -53,9 +53,11 @@ export const idSchema = z.guid('This is not a valid id.').toLowerCase();
 export const UNKNOWN_HORSE_MESSAGE = 'Choose one of your horses.';
 export const horseIdSchema = z.guid(UNKNOWN_HORSE_MESSAGE).toLowerCase();
 
+const DAY_RANGE_MESSAGE = 'Choose a date between 1980 and 2100.';
+
 export const daySchema = z.iso
   .date('Enter a real date.')
-  .refine((day) => day >= MIN_DAY && day <= MAX_DAY, 'Choose a date between 1980 and 2100.');
+  .refine((day) => day >= MIN_DAY && day <= MAX_DAY, DAY_RANGE_MESSAGE);
 
 export function isValidDay(value: unknown): value is Day {
   return daySchema.safeParse(value).success;
@@ -63,8 +65,8 @@ export function isValidDay(value: unknown): value is Day {
 
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'Enter a real date and time.' })
-  .refine((instant) => isValidDay(instant.slice(0, 10)), 'Choose a date between 1980 and 2100.')
-  .transform((instant) => new Date(instant).toISOString());
+  .transform((instant) => new Date(instant).toISOString())
+  .refine((instant) => isValidDay(instant.slice(0, 10)), DAY_RANGE_MESSAGE);
 
 export const ratingSchema = buildIntegerSchema(
   MIN_RATING,
@@ -75,3 +77,5 @@ export const ratingSchema = buildIntegerSchema(
 export const notesSchema = buildTextSchema(MAX_LENGTH.notes)
   .nullable()
   .transform((notes) => notes ?? '');
+
+export const toggleSchema = z.boolean('Choose on or off.');

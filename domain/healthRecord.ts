@@ -52,8 +52,9 @@ export function hasOpenFollowUp(record: HealthRecord): record is FollowUp {
 
 function checkRules(
   { date, followUpDate, recheckOfId }: HealthRecordFields,
-  { today, previous }: RuleContext<HealthRecordFields>,
+  { getPossibleDays, previous }: RuleContext<HealthRecordFields>,
 ): FieldMessages {
+  const today = getPossibleDays(new Date());
   // An unchanged date may be past, so that old records stay editable.
   const isNewDate = followUpDate !== null && followUpDate !== previous?.followUpDate;
   if (isNewDate && followUpDate < today.from) {

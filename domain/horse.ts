@@ -17,6 +17,8 @@ export const GENDER_LABELS = {
   other: 'Other',
 };
 
+export const MAX_PHOTO_SIDE_PX = 1024;
+
 const BIRTH_YEAR_MESSAGE = 'The birth year must be between 1980 and this year.';
 
 const fieldsSchema = z.object({
@@ -28,7 +30,7 @@ const fieldsSchema = z.object({
 });
 
 export type HorseFields = z.output<typeof fieldsSchema>;
-export type Horse = StoredRow & HorseFields;
+export type Horse = StoredRow & HorseFields & { photoFileId: string | null };
 
 const nameCollator = new Intl.Collator('en');
 
@@ -37,8 +39,10 @@ export const horseCollection: Collection<HorseFields, Horse> = {
   fieldsSchema,
   filtersSchema: z.object({}),
   defaults: { birthYear: null, breed: null, trainer: null },
-  checkRules: ({ birthYear }, { today }): FieldMessages =>
-    birthYear !== null && birthYear > getYear(today.to) ? { birthYear: BIRTH_YEAR_MESSAGE } : {},
+  checkRules: ({ birthYear }, { getPossibleDays }): FieldMessages =>
+    birthYear !== null && birthYear > getYear(getPossibleDays(new Date()).to)
+      ? { birthYear: BIRTH_YEAR_MESSAGE }
+      : {},
   matchesFilters: () => true,
   compareRows: (first, second) =>
     nameCollator.compare(first.name, second.name) || compareKeys(first.id, second.id),

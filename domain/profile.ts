@@ -1,5 +1,6 @@
 import type { CountryCode } from 'libphonenumber-js';
 import * as z from 'zod';
+import { APPOINTMENT_TYPE_LABELS } from './appointment';
 import { displayNameSchema, emailSchema } from './credentials';
 import type { Instant } from './days';
 import {
@@ -15,14 +16,7 @@ export const MAX_CONTACT_COUNT = 20;
 
 export const CONTACT_ROLE_LABELS = {
   emergency: 'Emergency contact',
-  veterinarian: 'Veterinarian',
-  farrier: 'Farrier',
-  dentist: 'Dentist',
-  massageBodyWork: 'Massage/Body Work',
-  nutritionist: 'Nutritionist',
-  trainer: 'Trainer',
-  saddleFitter: 'Saddle Fitter',
-  other: 'Other',
+  ...APPOINTMENT_TYPE_LABELS,
 };
 export type ContactRole = keyof typeof CONTACT_ROLE_LABELS;
 

@@ -18,7 +18,8 @@ export function createAxiosApiClient(baseUrl: string): ApiClient {
         params: query,
         data: body,
         responseType: isDownload ? 'arraybuffer' : undefined,
-        timeout: isDownload ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+        timeout:
+          isDownload || body instanceof FormData ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
         headers: token ? { Authorization: `Bearer ${token}` } : {},
       });
       return response.data;

@@ -2,17 +2,21 @@ import compression from 'compression';
 import express, { json, type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import sql from 'sql-template-tag';
-import { horseCollection } from '@domain/horse';
+import { appointmentCollection } from '@domain/appointment';
+import { recurringReminderCollection } from '@domain/recurringReminder';
 import type { ServerContext } from './context';
-import { horseStore } from './db/horses';
+import { appointmentStore } from './db/appointments';
+import { recurringReminderStore } from './db/recurringReminders';
 import { NotFoundError } from './errors';
 import { identifyCaller } from './http/authentication';
 import { handleErrors } from './http/errorHandler';
 import { getAddressKey, getCallerKey, limitRequestsPerMinute } from './http/rateLimits';
 import { logRequests } from './http/requestLog';
 import { createAuthRouter } from './routes/auth';
+import { createCalendarRouter } from './routes/calendar';
 import { createCollectionRouter } from './routes/collection';
 import { createHealthRecordRouter } from './routes/healthRecords';
+import { createHorseRouter } from './routes/horses';
 import { createLegalPagesRouter } from './routes/legalPages';
 import { createMeRouter } from './routes/me';
 import { createPasswordRouter } from './routes/passwords';
@@ -27,6 +31,8 @@ export interface AppOptions {
 const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
     directives: {
+      // The photo picker and the resizer exchange blob: URLs.
+      connectSrc: ["'self'", 'blob:'],
       fontSrc: ["'self'"],
       imgSrc: ["'self'", 'data:', 'blob:'],
       // react-native-web injects its style sheet at run time.
@@ -71,7 +77,13 @@ export function createApp(context: ServerContext, options: AppOptions): Express 
 
   app.use('/auth', createAuthRouter(context), createPasswordRouter(context));
   app.use('/me', createMeRouter(context));
-  app.use('/horses', createCollectionRouter(db, horseCollection, horseStore));
+  app.use('/horses', createHorseRouter(db));
+  app.use('/appointments', createCollectionRouter(db, appointmentCollection, appointmentStore));
+  app.use(
+    '/reminders',
+    createCollectionRouter(db, recurringReminderCollection, recurringReminderStore),
+  );
+  app.use('/calendar', createCalendarRouter(db));
   app.use('/health-records', createHealthRecordRouter(db));
   app.use('/training-sessions', createTrainingSessionRouter(db));
 

@@ -57,6 +57,12 @@ export const SIDEBAR_MIN_WINDOW_WIDTH = 1024;
 
 export const contentColumn: ViewStyle = { width: '100%', maxWidth: 720, alignSelf: 'center' };
 
+export const formColumn: ViewStyle = {
+  ...contentColumn,
+  maxWidth: 560,
+  paddingHorizontal: spacing.lg,
+};
+
 export const fonts = {
   regular: 'Montserrat_400Regular',
   semiBold: 'Montserrat_600SemiBold',

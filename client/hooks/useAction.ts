@@ -23,6 +23,7 @@ export function useAction<Input = void>(
         title: failureTitle,
         message: describeError(error),
         actions: [{ label: 'Retry', variant: 'primary', onPress: () => run(input) }],
+        cancelLabel: 'Not now',
       }),
     );
   }

@@ -4,6 +4,8 @@ import { buildReportKey } from '@/lib/cache/queryKeys';
 
 export interface ReportOptions {
   isEnabled?: boolean;
+  /** Parameters that change daily. They are not in the cache key, so the last report stays. */
+  timeQuery?: object;
   /** Returns the report of the previous `query` until the current one loads. */
   keepsPreviousData?: boolean;
 }
@@ -11,12 +13,12 @@ export interface ReportOptions {
 export function useReport<Report>(
   path: string,
   query?: object,
-  { isEnabled = true, keepsPreviousData }: ReportOptions = {},
+  { isEnabled = true, timeQuery, keepsPreviousData }: ReportOptions = {},
 ): UseQueryResult<Report> {
   const { sendRequest } = useSession();
   return useQuery({
     queryKey: buildReportKey(path, query),
-    queryFn: () => sendRequest<Report>({ method: 'GET', path, query }),
+    queryFn: () => sendRequest<Report>({ method: 'GET', path, query: { ...query, ...timeQuery } }),
     enabled: isEnabled,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });

@@ -24,10 +24,14 @@ export interface RowList<Row> {
 // A refetch requests every loaded page, so a list that is scrolled far does it less often.
 const LONG_LIST_STALE_TIME_MS = 15 * 60_000;
 
-/** A list that loads one page at a time. */
+/**
+ * A list that loads one page at a time. `getTimeFilters` is called for each request and is not
+ * part of the cache key, so a list that is relative to now is still there days later, offline.
+ */
 export function usePagedRows<Row extends StoredRow>(
   collection: Collection<object, Row>,
   filters: ListFilters,
+  getTimeFilters?: () => ListFilters,
 ): RowList<Row> {
   const { sendRequest } = useSession();
   const queryClient = useQueryClient();
@@ -36,7 +40,7 @@ export function usePagedRows<Row extends StoredRow>(
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) =>
-      fetchPage(sendRequest, collection, { ...filters, cursor: pageParam }),
+      fetchPage(sendRequest, collection, { ...filters, ...getTimeFilters?.(), cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenList<Row>,

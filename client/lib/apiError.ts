@@ -32,5 +32,6 @@ export function isTransientError(error: unknown): boolean {
 
 /** Returns a message that is fit to show. */
 export function describeError(error: unknown): string {
-  return error instanceof ApiError ? error.message : UNKNOWN_FAILURE_MESSAGE;
+  if (!(error instanceof ApiError)) return UNKNOWN_FAILURE_MESSAGE;
+  return Object.values(error.fields)[0] ?? error.message;
 }

@@ -46,3 +46,8 @@ export function buildContactCard(profile: Profile, horses: Horse[], today: Day):
     .map(([heading, lines]) => [heading.toUpperCase(), ...lines].filter(Boolean).join('\n'))
     .join('\n\n');
 }
+
+/** The role "other" says nothing about what a contact does, so it never fits. */
+export function listFittingContacts(contacts: Contact[], role: Contact['role']): Contact[] {
+  return contacts.filter((contact) => contact.role === role && role !== 'other');
+}

@@ -3,7 +3,9 @@ import type { StackRoute } from '@/types/routes';
 import type { Services } from '@/types/services';
 import type { AuthResponse, Profile } from '@domain/profile';
 import { hasStatus } from './apiError';
+import { reportError } from './crashReports';
 import { NotificationReconciler } from './notifications/reconciler';
+import { deleteCachedPhotos } from './photos/photoFiles';
 import { deleteSharedFiles } from './sharing';
 import { accountStorage, clearAccountData, createUserStorage, type JsonStorage } from './storage';
 
@@ -68,7 +70,7 @@ export class SessionManager {
   }
 
   private activate({ token, profile }: AuthResponse, resumeRoute?: StackRoute): void {
-    const { apiClient, tokenStore, reminders } = this.services;
+    const { apiClient, tokenStore, reminders, crashReporter } = this.services;
     const lifetime = new AbortController();
     let currentRoute = resumeRoute;
 
@@ -99,7 +101,12 @@ export class SessionManager {
       storage,
       notifications:
         reminders &&
-        new NotificationReconciler({ reminders, storage, sendRequest, onError: console.error }),
+        new NotificationReconciler({
+          reminders,
+          storage,
+          sendRequest,
+          onError: (error) => reportError(crashReporter, error),
+        }),
       sendRequest,
       async storeProfile(latestProfile) {
         session.storedProfile = latestProfile;
@@ -120,6 +127,7 @@ export class SessionManager {
       clearAccountData(expiredSession?.userId),
       this.services.reminders?.clear(),
       deleteSharedFiles(),
+      deleteCachedPhotos(),
     ]);
     if (expiredSession) await accountStorage.write(EXPIRED_SESSION_KEY, expiredSession);
     this.onStateChange({ status: 'signedOut', expiredSession });

@@ -3,6 +3,8 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AppointmentDetailScreen } from '@/screens/appointments/AppointmentDetailScreen';
+import { AppointmentFormScreen } from '@/screens/appointments/AppointmentFormScreen';
 import { FollowUpsScreen } from '@/screens/followUps/FollowUpsScreen';
 import { MoveFollowUpScreen } from '@/screens/followUps/MoveFollowUpScreen';
 import { HealthRecordDetailScreen } from '@/screens/health/HealthRecordDetailScreen';
@@ -10,6 +12,9 @@ import { HealthRecordFormScreen } from '@/screens/health/HealthRecordFormScreen'
 import { HorseDetailScreen } from '@/screens/horses/HorseDetailScreen';
 import { HorseFormScreen } from '@/screens/horses/HorseFormScreen';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
+import { ReminderDetailScreen } from '@/screens/reminders/ReminderDetailScreen';
+import { ReminderFormScreen } from '@/screens/reminders/ReminderFormScreen';
+import { ReminderListScreen } from '@/screens/reminders/ReminderListScreen';
 import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
 import { ContactDetailsScreen } from '@/screens/settings/ContactDetailsScreen';
 import { ContactFormScreen } from '@/screens/settings/ContactFormScreen';
@@ -78,6 +83,31 @@ export function AppStack(): ReactElement {
         options={buildFormOptions('Log Training', 'Edit Session')}
       />
       <Screen name="Progress" component={ProgressScreen} options={{ title: 'Progress' }} />
+      <Screen
+        name="AppointmentDetail"
+        component={AppointmentDetailScreen}
+        options={{ title: 'Appointment' }}
+      />
+      <Screen
+        name="AppointmentForm"
+        component={AppointmentFormScreen}
+        options={buildFormOptions('Add Appointment', 'Edit Appointment')}
+      />
+      <Screen
+        name="Reminders"
+        component={ReminderListScreen}
+        options={{ title: 'Recurring Reminders' }}
+      />
+      <Screen
+        name="ReminderDetail"
+        component={ReminderDetailScreen}
+        options={{ title: 'Reminder' }}
+      />
+      <Screen
+        name="ReminderForm"
+        component={ReminderFormScreen}
+        options={buildFormOptions('Add Reminder', 'Edit Reminder')}
+      />
       <Screen name="FollowUps" component={FollowUpsScreen} options={{ title: 'Follow-ups' }} />
       <Screen name="MoveFollowUp" component={MoveFollowUpScreen} options={{ title: 'Move Date' }} />
       <Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />

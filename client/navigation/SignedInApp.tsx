@@ -21,7 +21,7 @@ function OnboardingSwitch(): ReactElement {
 }
 
 /** Everything that holds a user's data in memory. It unmounts when the session ends. */
-export default function SignedInApp(): ReactElement {
+export function SignedInApp(): ReactElement {
   return (
     <QueryCacheProvider>
       <HorseFilterProvider>

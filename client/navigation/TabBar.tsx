@@ -16,6 +16,7 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Dashboard: 'home',
   Horses: 'horse',
   Health: 'heart',
+  Appointments: 'calendar',
   Training: 'activity',
 };
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { AppointmentListScreen } from '@/screens/appointments/AppointmentListScreen';
 import { DashboardScreen } from '@/screens/dashboard/DashboardScreen';
 import { HealthListScreen } from '@/screens/health/HealthListScreen';
 import { HorseListScreen } from '@/screens/horses/HorseListScreen';
@@ -20,6 +21,11 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Dashboard" component={DashboardScreen} options={{ title: 'Dashboard' }} />
       <Tab.Screen name="Horses" component={HorseListScreen} options={{ title: 'My Horses' }} />
       <Tab.Screen name="Health" component={HealthListScreen} options={{ title: 'Health' }} />
+      <Tab.Screen
+        name="Appointments"
+        component={AppointmentListScreen}
+        options={{ title: 'Appointments' }}
+      />
       <Tab.Screen name="Training" component={TrainingListScreen} options={{ title: 'Training' }} />
     </Tab.Navigator>
   );

@@ -35,7 +35,13 @@ export const appLinking: LinkingOptions<AppRoutes> = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: {
-        screens: { Dashboard: '', Horses: 'horses', Health: 'health', Training: 'training' },
+        screens: {
+          Dashboard: '',
+          Horses: 'horses',
+          Health: 'health',
+          Appointments: 'appointments',
+          Training: 'training',
+        },
       },
       HorseForm: 'horses/form',
       HorseDetail: 'horses/:id',
@@ -46,6 +52,11 @@ export const appLinking: LinkingOptions<AppRoutes> = {
       TrainingSessionForm: 'training/form',
       Progress: 'training/progress',
       TrainingSessionDetail: 'training/:id',
+      AppointmentForm: 'appointments/form',
+      AppointmentDetail: 'appointments/:id',
+      Reminders: 'reminders',
+      ReminderForm: 'reminders/form',
+      ReminderDetail: 'reminders/:id',
       Settings: 'settings',
       ProfileForm: 'settings/profile',
       ContactDetails: 'settings/contacts',

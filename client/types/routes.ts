@@ -18,23 +18,30 @@ export type TabRoutes = {
   Dashboard: undefined;
   Horses: undefined;
   Health: undefined;
+  Appointments: undefined;
   Training: undefined;
 };
 
 /** `id` edits an existing row. The other parameters prefill a new one. */
-export type EntryFormParams = { id?: string; horseId?: string };
+type EntryFormParams = { id?: string; horseId?: string };
+type LogFormParams = EntryFormParams & { draftId?: string; appointmentId?: string };
 
 export type AppRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   HorseDetail: { id: string };
   HorseForm: { id?: string } | undefined;
   HealthRecordDetail: { id: string };
-  HealthRecordForm: (EntryFormParams & { draftId?: string; recheckOfId?: string }) | undefined;
+  HealthRecordForm: (LogFormParams & { recheckOfId?: string }) | undefined;
   FollowUps: { horseId?: string } | undefined;
   MoveFollowUp: { id: string };
   TrainingSessionDetail: { id: string };
-  TrainingSessionForm: (EntryFormParams & { draftId?: string; repeatOfId?: string }) | undefined;
+  TrainingSessionForm: (LogFormParams & { repeatOfId?: string }) | undefined;
   Progress: { horseId?: string } | undefined;
+  AppointmentDetail: { id: string };
+  AppointmentForm: (EntryFormParams & { followUpId?: string }) | undefined;
+  Reminders: undefined;
+  ReminderDetail: { id: string };
+  ReminderForm: EntryFormParams | undefined;
   Settings: undefined;
   ContactDetails: undefined;
   ProfileForm: undefined;
@@ -51,7 +58,8 @@ export interface StackRoute {
 
 export type OnboardingScreenProps = NativeStackScreenProps<OnboardingRoutes>;
 
-export type EntryFormRoute = 'HealthRecordForm' | 'TrainingSessionForm';
+export type EntryFormRoute =
+  'HealthRecordForm' | 'TrainingSessionForm' | 'AppointmentForm' | 'ReminderForm';
 
 export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenProps<
   AuthRoutes,

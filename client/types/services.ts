@@ -7,10 +7,18 @@ export interface TokenStore {
   clear(): Promise<void>;
 }
 
+export interface CrashReporter {
+  recordError(error: Error): void;
+  isEnabled(): boolean;
+  setEnabled(isEnabled: boolean): Promise<unknown>;
+}
+
 /** The dependencies that an entry point passes to `App`. */
 export interface Services {
   apiClient: ApiClient;
   tokenStore: TokenStore;
   /** Absent in a production browser, which cannot schedule notifications. */
   reminders?: Reminders;
+  /** Absent in a browser, and in a build without the Firebase files. */
+  crashReporter?: CrashReporter;
 }

@@ -1,16 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import type { StoredRow } from '@domain/collection';
 import { toDay } from '@domain/days';
 import sql from 'sql-template-tag';
 import type { ServerContext } from '../../server/context';
+import { appointmentStore } from '../../server/db/appointments';
 import { healthRecordStore } from '../../server/db/healthRecords';
+import { setHorsePhoto } from '../../server/db/horsePhotos';
 import { horseStore } from '../../server/db/horses';
+import { recurringReminderStore } from '../../server/db/recurringReminders';
 import type { Store } from '../../server/db/store';
 import { trainingSessionStore } from '../../server/db/trainingSessions';
 import { findCredentials, insertUser, updateProfile } from '../../server/db/users';
+import { normalizePhoto } from '../../server/photos/normalizePhoto';
 import { buildDemoHealthRecords } from './healthRecords';
-import { buildDemoHorses } from './horses';
+import { buildDemoHorses, HORSE_IDS } from './horses';
 import { DEMO_CONTACT_DETAILS } from './profile';
+import { buildDemoAppointments, buildDemoReminders } from './schedule';
 import { buildDemoSessions } from './trainingSessions';
 
 export const DEMO_LOGIN = { email: 'demo@trotwell.example', password: 'canter-on-home' };
@@ -46,5 +52,10 @@ export async function seedDemoAccount({ db, passwordHasher }: ServerContext): Pr
   await insertRows(horseStore, buildDemoHorses(today));
   await insertRows(healthRecordStore, buildDemoHealthRecords(today));
   await insertRows(trainingSessionStore, buildDemoSessions(today));
+  await insertRows(appointmentStore, buildDemoAppointments(today));
+  await insertRows(recurringReminderStore, buildDemoReminders(today));
+
+  const photo = await normalizePhoto(await readFile('assets/icon.png'));
+  await setHorsePhoto(db, { ownerId, id: HORSE_IDS.juniper }, photo);
   return true;
 }

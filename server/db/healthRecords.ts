@@ -10,7 +10,7 @@ import { buildChainIdsQuery, closeRecheckedFollowUp, detachFromChain } from './r
 import { Store, type FieldsParser, type RowKey, type UpsertResult } from './store';
 import { runUserTransaction } from './users';
 
-const HAS_OPEN_FOLLOW_UP = sql`follow_up_date IS NOT NULL AND follow_up_done_at IS NULL`;
+export const HAS_OPEN_FOLLOW_UP = sql`follow_up_date IS NOT NULL AND follow_up_done_at IS NULL`;
 
 const SOONEST_FOLLOW_UP_FIRST: SortOrder = {
   keySchema: z.object({ followUpDate: daySchema, id: idSchema }),

@@ -12,7 +12,7 @@ const BY_NAME: SortOrder = {
 
 export const horseStore = new Store<HorseFields, Horse>({
   tableName: 'horses',
-  fieldNames: ['name', 'birthYear', 'breed', 'gender', 'trainer'],
+  fieldNames: ['name', 'birthYear', 'breed', 'gender', 'trainer', 'photoFileId'],
   buildConditions: () => empty,
   getSortOrder: () => BY_NAME,
 });

@@ -1,13 +1,17 @@
 import type { Profile } from '@domain/profile';
+import { appointmentStore } from '../db/appointments';
 import type { Queryable } from '../db/database';
 import { healthRecordStore } from '../db/healthRecords';
 import { horseStore } from '../db/horses';
+import { recurringReminderStore } from '../db/recurringReminders';
 import { trainingSessionStore } from '../db/trainingSessions';
 
 const EXPORTED_STORES = {
   horses: horseStore,
   healthRecords: healthRecordStore,
+  appointments: appointmentStore,
   trainingSessions: trainingSessionStore,
+  reminders: recurringReminderStore,
 };
 
 /** Yields one JSON document in chunks, so memory use does not grow with the account. */

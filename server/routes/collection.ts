@@ -7,7 +7,7 @@ import {
   type Collection,
   type StoredRow,
 } from '@domain/collection';
-import { getWorldwideToday } from '@domain/days';
+import { getWorldwideDays } from '@domain/days';
 import { idSchema } from '@domain/fields';
 import type { Database } from '../db/database';
 import type { Store } from '../db/store';
@@ -25,8 +25,8 @@ export function createCollectionRouter<Fields extends object, Row extends Stored
   const router = Router();
 
   function parseFields(input: object, previous: Fields | undefined): Fields {
-    const today = getWorldwideToday(new Date());
-    return parseInput(buildSaveSchema(collection, { today, previous }), input);
+    const context = { getPossibleDays: getWorldwideDays, previous };
+    return parseInput(buildSaveSchema(collection, context), input);
   }
 
   router.get('/', async ({ query }, response) => {

@@ -26,6 +26,10 @@ const PRIVACY_BODY = `
   <h2>What your device keeps</h2>
   <p>Your sign-in, a copy of recently loaded records for use without a signal, unsaved drafts and
   scheduled reminders. Signing out removes them. Reminders pass through no push service.</p>
+  <h2>Crash reports</h2>
+  <p>The phone app can send a report to Google’s Firebase Crashlytics when it crashes or a request
+  fails. A report says where in the code that happened, with the device model, system version and a
+  random installation id. It has nothing that you typed. You can turn reports off in Settings.</p>
   <h2>Your choices</h2>
   <p>In Settings you can change your details, export your records, or
   <a href="/delete-account">delete your account</a>. Your data is kept until you do.</p>`;

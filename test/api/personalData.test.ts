@@ -22,6 +22,8 @@ test('the export holds the profile and every record', async () => {
     profile: user.profile,
     horses: await listRows('/horses'),
     healthRecords: await listRows('/health-records'),
+    appointments: await listRows('/appointments'),
+    reminders: await listRows('/reminders'),
     trainingSessions: await listRows('/training-sessions'),
   });
 });
@@ -31,7 +33,7 @@ test('after account deletion, no row in any table holds its id or e-mail', async
   const { id, email } = user.profile;
   await signIn({ email, password: 'wrong' });
   await queryDatabase("INSERT INTO reset_codes VALUES ($1, $2, 'hash', 0, now())", [id, email]);
-  expect(await listTablesContaining(`${id}|${email}`)).toContain('training_sessions');
+  expect(await listTablesContaining(`${id}|${email}`)).toContain('horse_photos');
 
   await user.delete('/me');
 

@@ -1,3 +1,4 @@
+import { createImage } from '../support/images';
 import { expect, test } from './support/fixtures';
 
 test('a new user logs care and training that only they can see', async ({
@@ -13,6 +14,8 @@ test('a new user logs care and training that only they can see', async ({
     await app.pressButton('Add my horse');
     await app.fillField('Name', 'Juniper');
     await app.selectChip('Mare');
+    await app.choosePhoto(await createImage(2400, 1200).png().toBuffer());
+    await app.getButton('Remove photo').waitFor();
     await app.saveForm();
   });
 
@@ -47,6 +50,11 @@ test('a new user logs care and training that only they can see', async ({
     await expect(app.getButton(/^Flat Work.*40 min.*Rated 7/)).toBeVisible();
     await app.openTab('Health');
     await expect(app.getButton(/^New shoes.*Juniper.*Rated 8/)).toBeVisible();
+  });
+
+  await test.step('see the resized photo', async () => {
+    await app.openTab('My Horses');
+    await expect(app.getButton(/^Juniper/).locator('img')).toHaveJSProperty('naturalWidth', 1024);
   });
 
   await test.step('find neither in a second account', async () => {

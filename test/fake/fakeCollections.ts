@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { ApiRequest } from '@/types/apiClient';
+import { appointmentCollection } from '@domain/appointment';
 import { buildSaveSchema, pageQuerySchema, type Collection } from '@domain/collection';
-import { getWorldwideToday } from '@domain/days';
+import { getWorldwideDays } from '@domain/days';
 import { UNKNOWN_HORSE_MESSAGE } from '@domain/fields';
 import { healthRecordCollection } from '@domain/healthRecord';
 import { horseCollection } from '@domain/horse';
+import { recurringReminderCollection } from '@domain/recurringReminder';
 import { trainingSessionCollection } from '@domain/trainingSession';
 import type { TestResponse } from '../support/transport';
 import { parseOrReject, rejectAsNotFound, rejectFields } from './responses';
@@ -13,6 +15,8 @@ const COLLECTIONS: Collection[] = [
   horseCollection,
   healthRecordCollection,
   trainingSessionCollection,
+  appointmentCollection,
+  recurringReminderCollection,
 ];
 
 /** The REST collections of one user. */
@@ -67,8 +71,8 @@ export class FakeCollections {
 
   private save(collection: Collection, id: string, input: object) {
     const previous = this.getTable(collection).get(id);
-    const today = getWorldwideToday(new Date());
-    const fields: any = parseOrReject(buildSaveSchema(collection, { today, previous }), input);
+    const context = { getPossibleDays: getWorldwideDays, previous };
+    const fields: any = parseOrReject(buildSaveSchema(collection, context), input);
     if (fields.horseId && !this.getTable(horseCollection).has(fields.horseId)) {
       rejectFields({ horseId: UNKNOWN_HORSE_MESSAGE });
     }
@@ -80,6 +84,7 @@ export class FakeCollections {
       id,
       ownerId: this.ownerId,
       createdAt: updatedAt,
+      ...(collection === horseCollection && { photoFileId: null }),
       ...previous,
       ...fields,
       updatedAt,

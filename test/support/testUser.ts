@@ -14,6 +14,8 @@ export const SAMPLE_FIELDS = {
   '/horses': { name: 'Juniper', gender: 'mare' },
   '/health-records': { type: 'farrier', date: '2026-03-10', rating: 7, title: 'Trim' },
   '/training-sessions': { type: 'flatWork', date: '2026-03-10', rating: 6 },
+  '/appointments': { type: 'farrier', startsAt: '2026-03-10T09:00:00.000Z' },
+  '/reminders': { title: 'Hoof oil', firstAt: '2026-03-10T07:00:00.000Z', repeat: 'weekly' },
 };
 
 function requireCreated({ status, body }: TestResponse) {

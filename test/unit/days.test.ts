@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { addToDay, countDaysBetween, getWorldwideToday, parseDay, toDay } from '@domain/days';
+import { addToDay, countDaysBetween, getWorldwideDays, parseDay, toDay } from '@domain/days';
 import { anyDay, anyInstant, anyTimeZone } from '../support/arbitraries';
 import { setTimeZone } from '../support/timeZones';
 
@@ -25,7 +25,7 @@ test('the worldwide today contains the local today of every time zone', () => {
   fc.assert(
     fc.property(anyTimeZone, anyInstant, (timeZone, now) => {
       setTimeZone(timeZone);
-      const { from, to } = getWorldwideToday(now);
+      const { from, to } = getWorldwideDays(now);
       expect([from, toDay(now), to].sort()).toEqual([from, toDay(now), to]);
     }),
   );

@@ -77,3 +77,35 @@ test('over capacity, one more notification marks the first that did not fit', ()
     ['2027-03-11T09:00', 'Open Trotwell to keep your reminders coming'],
   ]);
 });
+
+test('daily reminders cannot displace a distant follow-up', () => {
+  const recurringReminders = Array.from({ length: 10 }, (_, index) => ({
+    id: String(index),
+    horseId: 'horse',
+    title: 'Feed',
+    firstAt: '2027-01-01T07:00:00Z',
+    repeat: 'daily',
+    active: true,
+  }));
+
+  const plan = buildPlan({ recurringReminders, followUps: [buildFollowUp('2027-12-01')] });
+
+  expect(plan).toHaveLength(61);
+  expect(plan.at(-1)!.title).toBe('Juniper: farrier follow-up today');
+});
+
+test('an appointment reminder is exactly 24 hours earlier across a clock change', () => {
+  const appointments = [
+    {
+      id: '1',
+      horseId: 'horse',
+      type: 'dentist',
+      startsAt: '2027-03-28T10:00:00+01:00',
+      reminderOn: true,
+    },
+  ];
+
+  expect(listTimesAndTitles(buildPlan({ appointments }))).toEqual([
+    ['2027-03-27T09:00', 'Juniper: dentist in 24 hours'],
+  ]);
+});

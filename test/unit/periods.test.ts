@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { getPeriodStart, listPeriodStarts } from '@/lib/training/periods';
+import { getPeriodStart, listPeriodStarts } from '@/lib/periods';
 import { addToDay } from '@domain/days';
 import { anyDay, anyTimeZone } from '../support/arbitraries';
 import { setTimeZone } from '../support/timeZones';

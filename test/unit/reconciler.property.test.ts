@@ -108,6 +108,7 @@ async function runScenario(followUpCount: number, steps) {
     const phone = phones[step.phoneIndex]!;
     setTimeZone(step.timeZone);
     jest.setSystemTime(Date.now() + step.clockJumpHours * 3_600_000);
+    phone.reminders.deliverDue();
     if (step.isRestart) phone.restart();
     if (step.fault) phone.api.failWith(step.fault);
     else phone.api.clearFault();

@@ -48,3 +48,13 @@ test('a run without changes does not schedule again', async () => {
 
   expect(schedule).not.toHaveBeenCalled();
 });
+
+test('a notification that is due but not yet delivered is not cancelled', async () => {
+  await phone.reconciler.reconcile();
+  const [notification] = await phone.listPending();
+  jest.setSystemTime(notification!.at.getTime() + 20 * 60_000);
+
+  await phone.reconciler.reconcile();
+
+  expect(await phone.listPending()).toEqual([notification]);
+});

@@ -7,9 +7,10 @@ interface DetailHeaderProps {
   art: ReactNode;
   title: string;
   subtitle: string;
+  tag?: ReactNode;
 }
 
-export function DetailHeader({ art, title, subtitle }: DetailHeaderProps): ReactElement {
+export function DetailHeader({ art, title, subtitle, tag }: DetailHeaderProps): ReactElement {
   return (
     <VStack gap="md">
       <View style={styles.art}>{art}</View>
@@ -20,6 +21,7 @@ export function DetailHeader({ art, title, subtitle }: DetailHeaderProps): React
         <Text color="muted" align="center">
           {subtitle}
         </Text>
+        {tag && <View style={styles.tag}>{tag}</View>}
       </VStack>
     </VStack>
   );
@@ -27,4 +29,5 @@ export function DetailHeader({ art, title, subtitle }: DetailHeaderProps): React
 
 const styles = StyleSheet.create({
   art: { alignItems: 'center' },
+  tag: { alignSelf: 'center' },
 });

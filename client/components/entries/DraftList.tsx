@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { spacing } from '@/constants/theme';
 import { useToday } from '@/contexts/clock';
 import { useDialog } from '@/contexts/dialog';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -13,7 +11,7 @@ import { isValidDay } from '@domain/fields';
 import { Card } from '../Card';
 import { IconBadge } from '../IconBadge';
 import { IconButton } from '../IconButton';
-import { ListRow } from '../ListRow';
+import { SplitRow } from '../SplitRow';
 import { VStack } from '../Stack';
 import { ENTRY_KINDS } from './entryKinds';
 
@@ -34,21 +32,20 @@ function DraftRow({ draft, onResume }: { draft: Draft; onResume(): void }): Reac
   }
 
   return (
-    <Card isFlush style={styles.card}>
-      <VStack fill>
-        <ListRow
-          leading={<IconBadge icon="edit-3" color={color} />}
-          title="Resume draft"
-          subtitle={joinDetails(
-            label,
-            findHorse(horseId)?.name,
-            isValidDay(date) && formatRelativeDay(date, today),
-          )}
-          trailing={false}
-          onPress={onResume}
-        />
-      </VStack>
-      <IconButton icon="x" label="Discard draft" color="muted" onPress={confirmDiscard} />
+    <Card isFlush>
+      <SplitRow
+        leading={<IconBadge icon="edit-3" color={color} />}
+        title="Resume draft"
+        subtitle={joinDetails(
+          label,
+          findHorse(horseId)?.name,
+          isValidDay(date) && formatRelativeDay(date, today),
+        )}
+        control={
+          <IconButton icon="x" label="Discard draft" color="muted" onPress={confirmDiscard} />
+        }
+        onPress={onResume}
+      />
     </Card>
   );
 }
@@ -78,7 +75,3 @@ export function DraftList({ openForm }: DraftListProps): ReactElement | null {
     </VStack>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
-});

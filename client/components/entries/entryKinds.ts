@@ -25,4 +25,18 @@ export const ENTRY_KINDS = {
     addLabel: 'Log health',
     formRoute: 'HealthRecordForm',
   },
+  appointment: {
+    label: 'Appointment',
+    icon: 'calendar',
+    color: 'appointment',
+    addLabel: 'New appointment',
+    formRoute: 'AppointmentForm',
+  },
+  reminder: {
+    label: 'Reminder',
+    icon: 'repeat',
+    color: 'reminder',
+    addLabel: 'New reminder',
+    formRoute: 'ReminderForm',
+  },
 } satisfies Record<string, EntryKindStyle>;

@@ -1,4 +1,5 @@
 import type { IconName } from '@/types/icons';
+import type { AppointmentType } from '@domain/appointment';
 import type { HealthType } from '@domain/healthRecord';
 import type { TrainingType } from '@domain/trainingSession';
 
@@ -26,4 +27,15 @@ export const TRAINING_TYPE_ICONS: Record<TrainingType, IconName> = {
   competitionPreparation: 'target',
   competition: 'award',
   other: 'activity',
+};
+
+export const APPOINTMENT_TYPE_ICONS: Record<AppointmentType, IconName> = {
+  veterinarian: HEALTH_TYPE_ICONS.veterinary,
+  farrier: HEALTH_TYPE_ICONS.farrier,
+  dentist: HEALTH_TYPE_ICONS.dentist,
+  massageBodyWork: HEALTH_TYPE_ICONS.therapy,
+  nutritionist: HEALTH_TYPE_ICONS.nutrition,
+  trainer: TRAINING_TYPE_ICONS.clinic,
+  saddleFitter: HEALTH_TYPE_ICONS.saddleFit,
+  other: 'calendar',
 };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useDialog } from '@/contexts/dialog';
 import { useCallPhone } from '@/hooks/useContacts';
 import { useProfile } from '@/hooks/useProfile';
-import { listFittingContacts } from '@/lib/followUps/contacts';
+import { listFittingContacts } from '@/lib/contacts';
 import type { ContactRole } from '@domain/profile';
 import { Chip } from '../Chip';
 

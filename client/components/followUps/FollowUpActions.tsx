@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFollowUpCompletion } from '@/hooks/useFollowUps';
-import { PROVIDER_BY_HEALTH_TYPE } from '@/lib/followUps/contacts';
+import { PROVIDER_BY_HEALTH_TYPE } from '@/lib/visitTypes';
 import type { FollowUp } from '@domain/healthRecord';
 import { Chip, ChipRow } from '../Chip';
 import { CallChip } from './CallChip';
@@ -20,6 +20,10 @@ export function FollowUpActions({ followUp }: { followUp: FollowUp }): ReactElem
       />
       <Chip label="Mark done" isPending={markDone.isPending} onPress={() => markDone.run(id)} />
       <Chip label="Move date" onPress={() => navigation.navigate('MoveFollowUp', { id })} />
+      <Chip
+        label="Book appointment"
+        onPress={() => navigation.navigate('AppointmentForm', { followUpId: id })}
+      />
       <CallChip contactRole={PROVIDER_BY_HEALTH_TYPE[type]} />
     </ChipRow>
   );

@@ -6,6 +6,7 @@ import type { DateTimeInputProps } from './dateTimeInputProps';
 
 export function DateTimeInput({
   label,
+  mode = 'date',
   value,
   minDay = MIN_DAY,
   isInvalid,
@@ -22,11 +23,10 @@ export function DateTimeInput({
 
   return (
     <input
-      type="date"
+      type={mode}
       aria-label={label}
       aria-invalid={isInvalid}
-      min={minDay}
-      max={MAX_DAY}
+      {...(mode === 'date' && { min: minDay, max: MAX_DAY })}
       value={value ?? ''}
       onChange={reportValue}
       onBlur={reportValue}

@@ -1,9 +1,9 @@
 import { useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { contentColumn, spacing } from '@/constants/theme';
-import { useColors } from '@/contexts/theme';
+import { formColumn, spacing } from '@/constants/theme';
 import { Banner } from '../feedback/Banner';
+import { ScreenFooter } from '../layout/ScreenFooter';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { ScrollToFieldContext } from './ScrollToFieldContext';
 
@@ -15,7 +15,6 @@ interface FormLayoutProps {
 
 /** Scrolling fields, with the error banner and `footer` pinned above the keyboard. */
 export function FormLayout({ errorMessage, footer, children }: FormLayoutProps): ReactElement {
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const contentRef = useRef<View>(null);
@@ -41,25 +40,16 @@ export function FormLayout({ errorMessage, footer, children }: FormLayoutProps):
         </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[
-            styles.footer,
-            { backgroundColor: colors.background, paddingBottom: insets.bottom + spacing.md },
-          ]}
-        >
+        <ScreenFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
           {errorMessage && <Banner icon="alert-circle" color="danger" message={errorMessage} />}
           {footer}
-        </View>
+        </ScreenFooter>
       </KeyboardStickyView>
     </ScrollToFieldContext>
   );
 }
 
-const formColumn = { ...contentColumn, maxWidth: 560, paddingHorizontal: spacing.lg };
-
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   fields: { ...formColumn, flexGrow: 1, gap: spacing.lg, paddingVertical: spacing.sm },
-  footer: { ...formColumn, gap: spacing.sm, paddingTop: spacing.sm },
 });

@@ -16,7 +16,7 @@ interface IntroFormProps extends PropsWithChildren {
   title: string;
   subtitle: string;
   submitLabel: string;
-  submission: Omit<Submission, 'hasUnsavedChanges'>;
+  submission: Pick<Submission, 'submit' | 'isPending' | 'error'>;
   secondaryAction?: TextButtonProps;
   progress?: ReactNode;
   onBack?(): void;

@@ -1,6 +1,7 @@
 export interface DateTimeInputProps {
   label: string;
-  /** `YYYY-MM-DD`, or null if empty. */
+  mode?: 'date' | 'time';
+  /** `YYYY-MM-DD` or `HH:mm`, according to `mode`, or null if empty. */
   value: string | null;
   minDay?: string;
   isInvalid?: boolean;

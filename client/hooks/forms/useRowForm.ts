@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useToday } from '@/contexts/clock';
 import { buildSaveSchema, type Collection, type StoredRow } from '@domain/collection';
+import { getLocalDays } from '@domain/days';
 import { useRowWriter } from '../useRowWriter';
 import { useChangeTracker } from './useChangeTracker';
 import { useSubmitForm, type SubmitForm } from './useSubmitForm';
@@ -31,7 +31,6 @@ export function useRowForm<Fields extends FieldValues, Row extends StoredRow & F
   onBeforeCreate,
   onSaved,
 }: RowFormOptions<Fields, Row>): RowForm<Fields> {
-  const today = useToday();
   const { createRow, updateRow } = useRowWriter(collection);
   // Generated once, so that a retried create targets the same row.
   const [id] = useState(() => existing?.id ?? newRowId ?? randomUUID());
@@ -46,7 +45,7 @@ export function useRowForm<Fields extends FieldValues, Row extends StoredRow & F
   }
 
   const submitForm = useSubmitForm({
-    schema: buildSaveSchema(collection, { today: { from: today, to: today }, previous }),
+    schema: buildSaveSchema(collection, { getPossibleDays: getLocalDays, previous }),
     defaultValues: previous ?? { ...collection.defaults, ...prefill },
     send: saveFields,
     onSuccess: onSaved,

@@ -16,6 +16,7 @@ export interface Submission {
   isPending: boolean;
   /** The failure of the last attempt, unless it is shown at a field. */
   error: unknown;
+  hasSucceeded: boolean;
   hasUnsavedChanges: boolean;
   /** Present if unsaved changes are kept as a draft. */
   discardDraft?(): void;
@@ -82,6 +83,10 @@ export function useSubmitForm<Fields extends FieldValues, Result>({
     isInFlight.current = false;
   }
 
-  const hasUnsavedChanges = Object.keys(dirtyFields).length > 0 && !success;
-  return { form, submission: { submit, isPending: isSubmitting, error, hasUnsavedChanges } };
+  const hasSucceeded = success !== undefined;
+  const hasUnsavedChanges = Object.keys(dirtyFields).length > 0 && !hasSucceeded;
+  return {
+    form,
+    submission: { submit, isPending: isSubmitting, error, hasSucceeded, hasUnsavedChanges },
+  };
 }

@@ -1,7 +1,9 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
+import { appointmentCollection } from '@domain/appointment';
 import type { Collection, ListFilters, StoredRow } from '@domain/collection';
 import { healthRecordCollection } from '@domain/healthRecord';
 import { horseCollection } from '@domain/horse';
+import { recurringReminderCollection } from '@domain/recurringReminder';
 import { trainingSessionCollection } from '@domain/trainingSession';
 import { flattenList, removeFromList, upsertIntoList, type CachedList } from './listPatches';
 import { buildListKeyPrefix, buildRowKey, REPORT_KEY_PREFIX, type ListKey } from './queryKeys';
@@ -9,6 +11,8 @@ import { buildListKeyPrefix, buildRowKey, REPORT_KEY_PREFIX, type ListKey } from
 const ENTRY_COLLECTIONS: Collection<object, StoredRow & { horseId: string }>[] = [
   healthRecordCollection,
   trainingSessionCollection,
+  appointmentCollection,
+  recurringReminderCollection,
 ];
 
 function findListQueries(queryClient: QueryClient, collection: Collection): Query[] {

@@ -19,7 +19,8 @@ export const MAX_PERSISTED_PAGE_COUNT = 3;
 function isPrimaryList(queryKey: QueryKey): boolean {
   const [, kind, filters, mode] = queryKey as ListKey;
   if (kind !== 'list') return false;
-  return mode === 'complete' || Object.values(filters).every((value) => value === undefined);
+  const isFiltered = Object.entries(filters).some(([name, value]) => name !== 'order' && value);
+  return mode === 'complete' || !isFiltered;
 }
 
 // Lists and reports both have their filters at index 2.

@@ -17,6 +17,8 @@ export const formatWithYear = createDayFormatter({
 });
 export const formatDayAndMonth = createDayFormatter({ day: 'numeric', month: 'short' });
 export const formatShortMonth = createDayFormatter({ month: 'short', year: 'numeric' });
+export const formatLongMonth = createDayFormatter({ month: 'long', year: 'numeric' });
+export const formatWeekdayInitial = createDayFormatter({ weekday: 'narrow' });
 export const formatLongDay = createDayFormatter({
   weekday: 'long',
   day: 'numeric',

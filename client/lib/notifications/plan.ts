@@ -1,7 +1,9 @@
 import type { ScheduledNotification } from '@/types/reminders';
 import { compareKeys } from '@domain/collection';
+import { buildAppointmentNotifications } from './appointmentNotifications';
 import { buildFollowUpNotifications, buildOverdueSummaries } from './followUpNotifications';
 import type { PlanInputs } from './planInputs';
+import { buildRecurringNotifications } from './recurringNotifications';
 
 interface PlanOptions {
   now: Date;
@@ -44,7 +46,7 @@ function limitToCapacity(
 
 /** Returns the notifications that should be pending at `now`, soonest first. */
 export function planNotifications(
-  { horses, followUps }: PlanInputs,
+  { horses, followUps, appointments, recurringReminders }: PlanInputs,
   { now, capacity, hasOverdueSummary }: PlanOptions,
 ): ScheduledNotification[] {
   const horseNames = new Map(horses.map(({ id, name }) => [id, name]));
@@ -53,7 +55,15 @@ export function planNotifications(
     horseNames.get(row.horseId) ?? 'Your horse';
   const isInFuture = ({ at }: ScheduledNotification): boolean => at > now;
 
-  const oneTime = followUps.flatMap((row) => buildFollowUpNotifications(row, getHorseName(row)));
-  const repeating = hasOverdueSummary ? buildOverdueSummaries(followUps, now) : [];
+  const oneTime = [
+    ...followUps.flatMap((row) => buildFollowUpNotifications(row, getHorseName(row))),
+    ...appointments.flatMap((row) => buildAppointmentNotifications(row, getHorseName(row))),
+  ];
+  const repeating = [
+    ...recurringReminders.flatMap((row) =>
+      buildRecurringNotifications(row, getHorseName(row), now),
+    ),
+    ...(hasOverdueSummary ? buildOverdueSummaries(followUps, now) : []),
+  ];
   return limitToCapacity(oneTime.filter(isInFuture), repeating.filter(isInFuture), capacity);
 }

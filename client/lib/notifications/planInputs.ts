@@ -1,13 +1,17 @@
 import type { SendRequest } from '@/types/apiClient';
+import { appointmentCollection, type Appointment } from '@domain/appointment';
 import type { Collection, ListFilters, StoredRow } from '@domain/collection';
 import { healthRecordCollection, type FollowUp } from '@domain/healthRecord';
 import { horseCollection, type Horse } from '@domain/horse';
+import { recurringReminderCollection, type RecurringReminder } from '@domain/recurringReminder';
 import { fetchAllRows } from '../collectionRequests';
 
 /** The rows that notifications are planned from. The device stores them whole. */
 export interface PlanInputs {
   horses: Horse[];
   followUps: Omit<FollowUp, 'notes'>[];
+  appointments: Omit<Appointment, 'notes'>[];
+  recurringReminders: RecurringReminder[];
 }
 
 /** A saved row, or a deleted one if `row` is undefined. */
@@ -19,12 +23,22 @@ export interface RowChange {
 
 type InputRow = StoredRow & { horseId?: string; notes?: string };
 
-const SOURCES: { name: keyof PlanInputs; collection: Collection; filters: ListFilters }[] = [
-  { name: 'horses', collection: horseCollection, filters: {} },
-  { name: 'followUps', collection: healthRecordCollection, filters: { followUp: 'open' } },
-];
+function listSources(): { name: keyof PlanInputs; collection: Collection; filters: ListFilters }[] {
+  const upcoming = { status: 'scheduled', from: new Date().toISOString() };
+  return [
+    { name: 'horses', collection: horseCollection, filters: {} },
+    { name: 'followUps', collection: healthRecordCollection, filters: { followUp: 'open' } },
+    { name: 'appointments', collection: appointmentCollection, filters: upcoming },
+    { name: 'recurringReminders', collection: recurringReminderCollection, filters: {} },
+  ];
+}
 
-export const EMPTY_PLAN_INPUTS: PlanInputs = { horses: [], followUps: [] };
+export const EMPTY_PLAN_INPUTS: PlanInputs = {
+  horses: [],
+  followUps: [],
+  appointments: [],
+  recurringReminders: [],
+};
 
 // No notification shows the notes, and they could exceed Android's limit for a stored value.
 function omitNotes({ notes: _notes, ...row }: InputRow): InputRow {
@@ -32,7 +46,7 @@ function omitNotes({ notes: _notes, ...row }: InputRow): InputRow {
 }
 
 export async function fetchPlanInputs(sendRequest: SendRequest): Promise<PlanInputs> {
-  const entries = SOURCES.map(async ({ name, collection, filters }) => [
+  const entries = listSources().map(async ({ name, collection, filters }) => [
     name,
     (await fetchAllRows(sendRequest, collection, filters)).map(omitNotes),
   ]);
@@ -40,13 +54,13 @@ export async function fetchPlanInputs(sendRequest: SendRequest): Promise<PlanInp
 }
 
 export function affectsPlan(change: RowChange): boolean {
-  return SOURCES.some(({ collection }) => collection === change.collection);
+  return listSources().some(({ collection }) => collection === change.collection);
 }
 
 export function patchPlanInputs(inputs: PlanInputs, change: RowChange): PlanInputs {
   const deletedHorseId = change.collection === horseCollection && !change.row ? change.id : null;
 
-  const entries = SOURCES.map(({ name, collection, filters }) => {
+  const entries = listSources().map(({ name, collection, filters }) => {
     const storedRows: InputRow[] = inputs[name];
     const rows = storedRows.filter(({ horseId }) => horseId !== deletedHorseId);
     if (collection !== change.collection) return [name, rows];

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { subHours } from 'date-fns/subHours';
 import type { SendRequest } from '@/types/apiClient';
 import type { Reminders, ScheduledNotification } from '@/types/reminders';
 import type { JsonStorage } from '../storage';
@@ -81,14 +82,15 @@ export class NotificationReconciler {
   private async applyPlan(inputs: PlanInputs): Promise<void> {
     const { reminders, storage, onError } = this.options;
     const hasOverdueSummary = (await storage.read<boolean>(OVERDUE_SUMMARY_KEY)) ?? false;
-    const plan = planNotifications(inputs, {
-      now: new Date(),
-      capacity: reminders.capacity,
-      hasOverdueSummary,
-    });
+    const now = new Date();
+    const planAt = (time: Date): ScheduledNotification[] =>
+      planNotifications(inputs, { now: time, capacity: reminders.capacity, hasOverdueSummary });
+    const plan = planAt(now);
+    // Without exact alarms, Android delivers up to an hour late. Those must not be cancelled.
+    const awaitingDelivery = planAt(subHours(now, 1)).filter(({ at }) => at <= now);
     const pending = (await reminders.listPending()).filter(({ id }) => id !== TEST_NOTIFICATION_ID);
 
-    const plannedFingerprints = new Set(plan.map(getFingerprint));
+    const plannedFingerprints = new Set([...plan, ...awaitingDelivery].map(getFingerprint));
     for (const notification of pending) {
       if (!plannedFingerprints.has(getFingerprint(notification)))
         await reminders.cancel(notification.id);

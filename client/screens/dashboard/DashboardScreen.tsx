@@ -16,6 +16,8 @@ import { useProfile } from '@/hooks/useProfile';
 import { useRecentEntries } from '@/hooks/useRecentEntries';
 import { formatGreeting } from '@/lib/format/text';
 import { trainingSessionCollection } from '@domain/trainingSession';
+import { Calendar } from './Calendar';
+import { Trends } from './Trends';
 
 export function DashboardScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -30,12 +32,20 @@ export function DashboardScreen(): ReactElement {
       overline={`${formatGreeting(now)},`}
       title={displayName}
       headerActions={
-        <IconButton
-          isFilled
-          icon="settings"
-          label="Settings"
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <IconButton
+            isFilled
+            icon="repeat"
+            label="Recurring reminders"
+            onPress={() => navigation.navigate('Reminders')}
+          />
+          <IconButton
+            isFilled
+            icon="settings"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
     >
       <QueryView query={query}>
@@ -58,6 +68,8 @@ export function DashboardScreen(): ReactElement {
                 </NextFollowUp>
                 <QuickActions />
                 <DraftList />
+                <Trends horses={horses} />
+                <Calendar />
               </>
             )}
           </ScrollScreen>

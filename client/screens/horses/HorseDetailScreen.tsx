@@ -5,7 +5,6 @@ import { FactCard } from '@/components/entries/FactCard';
 import { QuickActions } from '@/components/entries/QuickActions';
 import { QueryView } from '@/components/feedback/QueryView';
 import { NextFollowUp } from '@/components/followUps/NextFollowUp';
-import { IconBadge } from '@/components/IconBadge';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/Section';
 import { useToday } from '@/contexts/clock';
@@ -13,6 +12,8 @@ import { useRow } from '@/hooks/useRows';
 import { formatAge, joinDetails } from '@/lib/format/text';
 import type { ScreenProps } from '@/types/routes';
 import { GENDER_LABELS, horseCollection } from '@domain/horse';
+import { HorseAvatar } from './HorseAvatar';
+import { HorseStats } from './HorseStats';
 
 export function HorseDetailScreen({ navigation, route }: ScreenProps<'HorseDetail'>): ReactElement {
   const { id } = route.params;
@@ -23,12 +24,13 @@ export function HorseDetailScreen({ navigation, route }: ScreenProps<'HorseDetai
       {(horse) => (
         <ScrollScreen>
           <DetailHeader
-            art={<IconBadge icon="horse" size={112} />}
+            art={<HorseAvatar horse={horse} size={128} />}
             title={horse.name}
             subtitle={joinDetails(horse.breed, formatAge(horse.birthYear, today))}
           />
           <QuickActions horseId={id} />
           <NextFollowUp horseId={id} />
+          <HorseStats horseId={id} />
           <Section title="Profile">
             <FactCard
               facts={{

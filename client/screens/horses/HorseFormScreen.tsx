@@ -1,27 +1,42 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { toChoices } from '@/components/ChoiceChips';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { RowLoader } from '@/components/forms/FormLoader';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { IntegerField } from '@/components/forms/IntegerField';
 import { NameField } from '@/components/forms/NameField';
 import { focusOnReturn, submitOnReturn } from '@/components/forms/returnKey';
 import { useCloseForm } from '@/hooks/forms/useCloseForm';
 import { useRowForm } from '@/hooks/forms/useRowForm';
+import { useSaveHorsePhoto } from '@/hooks/useHorsePhoto';
 import type { ScreenProps } from '@/types/routes';
 import { GENDER_LABELS, horseCollection, type Horse } from '@domain/horse';
+import { BirthYearField } from './BirthYearField';
+import { PhotoPicker, type PhotoChange } from './PhotoPicker';
 
 function HorseForm({ existing }: { existing: Horse | undefined }): ReactElement {
+  const [photoChange, setPhotoChange] = useState<PhotoChange>();
+  const savePhoto = useSaveHorsePhoto();
+  const closeForm = useCloseForm(photoChange ? 'Horse saved. Uploading the photo…' : 'Horse saved');
   const { form, submission } = useRowForm({
     collection: horseCollection,
     existing,
     prefill: { name: '' },
-    onSaved: useCloseForm('Horse saved'),
+    onSaved: (horse) => {
+      if (photoChange !== undefined) savePhoto.run({ horse, uri: photoChange });
+      closeForm();
+    },
   });
   const { control } = form;
+  const hasUnsavedPhoto = photoChange !== undefined && !submission.hasSucceeded;
 
   return (
-    <FormScreen submission={submission}>
+    <FormScreen
+      submission={{
+        ...submission,
+        hasUnsavedChanges: submission.hasUnsavedChanges || hasUnsavedPhoto,
+      }}
+    >
+      <PhotoPicker horse={existing} change={photoChange} onChange={setPhotoChange} />
       <NameField control={control} name="name" label="Name" />
       <ChoiceField
         control={control}
@@ -29,13 +44,7 @@ function HorseForm({ existing }: { existing: Horse | undefined }): ReactElement 
         label="Gender"
         choices={toChoices(GENDER_LABELS)}
       />
-      <IntegerField
-        control={control}
-        name="birthYear"
-        label="Birth year"
-        hint="Optional"
-        {...focusOnReturn(form, 'breed')}
-      />
+      <BirthYearField control={control} />
       <NameField
         control={control}
         name="breed"

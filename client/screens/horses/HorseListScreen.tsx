@@ -4,7 +4,6 @@ import { Card } from '@/components/Card';
 import { ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { HorseFilterChip } from '@/components/HorseFilterChip';
-import { IconBadge } from '@/components/IconBadge';
 import { PagedList } from '@/components/layout/PagedList';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { ListRow } from '@/components/ListRow';
@@ -12,6 +11,7 @@ import { useToday } from '@/contexts/clock';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFilteredHorse, useHorseList } from '@/hooks/useHorses';
 import { formatAge, joinDetails } from '@/lib/format/text';
+import { HorseAvatar } from './HorseAvatar';
 
 export function HorseListScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -36,7 +36,7 @@ export function HorseListScreen(): ReactElement {
         renderItem={(horse) => (
           <Card isFlush>
             <ListRow
-              leading={<IconBadge icon="horse" size={64} />}
+              leading={<HorseAvatar horse={horse} size={72} />}
               title={horse.name}
               subtitle={joinDetails(horse.breed, formatAge(horse.birthYear, today))}
               onPress={() => navigation.navigate('HorseDetail', { id: horse.id })}

@@ -10,7 +10,7 @@ import { StatGrid } from '@/components/StatGrid';
 import { useOpenEntryForm } from '@/hooks/useOpenEntryForm';
 import { useTrainingStats } from '@/hooks/useTrainingStats';
 import { formatDayAndMonth, formatShortMonth } from '@/lib/format/dates';
-import { choosePeriod, listPeriodStarts } from '@/lib/training/periods';
+import { choosePeriod, listPeriodStarts } from '@/lib/periods';
 import { countDaysBetween, getYear, type Day, type DayRange } from '@domain/days';
 import type { Period, TrainingStats } from '@domain/trainingStats';
 import { TypeMix } from './TypeMix';

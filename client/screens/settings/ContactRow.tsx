@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { IconBadge } from '@/components/IconBadge';
 import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
-import { HStack, VStack } from '@/components/Stack';
+import { SplitRow } from '@/components/SplitRow';
 import { Text } from '@/components/Text';
-import { spacing } from '@/constants/theme';
 import { useDialog } from '@/contexts/dialog';
 import { useAction } from '@/hooks/useAction';
 import { useCallPhone, useReplaceContact } from '@/hooks/useContacts';
@@ -44,30 +41,23 @@ export function ContactRow({
     });
   }
   return (
-    <HStack style={styles.row}>
-      <VStack fill>
-        <ListRow
-          leading={<IconBadge icon="phone" color={role === 'emergency' ? 'danger' : 'primary'} />}
-          title={name}
-          subtitle={CONTACT_ROLE_LABELS[role]}
-          trailing={false}
-          onPress={() => callPhone(phone)}
-        >
-          <Text variant="label" color="primary">
-            Call {formatPhone(phone, deviceRegion)}
-          </Text>
-        </ListRow>
-      </VStack>
-      <IconButton
-        icon="more-horizontal"
-        label={`Options for ${name}`}
-        color="muted"
-        onPress={showOptions}
-      />
-    </HStack>
+    <SplitRow
+      leading={<IconBadge icon="phone" color={role === 'emergency' ? 'danger' : 'primary'} />}
+      title={name}
+      subtitle={CONTACT_ROLE_LABELS[role]}
+      control={
+        <IconButton
+          icon="more-horizontal"
+          label={`Options for ${name}`}
+          color="muted"
+          onPress={showOptions}
+        />
+      }
+      onPress={() => callPhone(phone)}
+    >
+      <Text variant="label" color="primary">
+        Call {formatPhone(phone, deviceRegion)}
+      </Text>
+    </SplitRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingRight: spacing.xs },
-});

@@ -6,6 +6,7 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { useDialog } from '@/contexts/dialog';
+import { useServices } from '@/contexts/services';
 import { useToast } from '@/contexts/toast';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
@@ -14,6 +15,7 @@ import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useOpenPrivacyPolicy } from '@/hooks/useOpenPrivacyPolicy';
 import { useProfile } from '@/hooks/useProfile';
 import type { ScreenProps } from '@/types/routes';
+import { CrashReportsCard } from './CrashReportsCard';
 import { PERMISSION_LABELS } from './permissionLabels';
 import { SettingsRow } from './SettingsRow';
 
@@ -21,6 +23,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { displayName, email } = useProfile();
   const { signOut, signOutOtherDevices } = useAccount();
   const { permission } = useNotificationPermission();
+  const { crashReporter } = useServices();
   const showDialog = useDialog();
   const showToast = useToast();
   const openPrivacyPolicy = useOpenPrivacyPolicy();
@@ -101,6 +104,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </Card>
+        {crashReporter && <CrashReportsCard reporter={crashReporter} />}
       </Section>
       <Button label="Sign out" icon="log-out" variant="secondary" onPress={confirmSignOut} />
     </ScrollScreen>

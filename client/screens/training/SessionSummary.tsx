@@ -6,8 +6,8 @@ import { useHorseLookup } from '@/hooks/useHorses';
 import { useRecentEntries } from '@/hooks/useRecentEntries';
 import { useTrainingStats } from '@/hooks/useTrainingStats';
 import { joinDetails } from '@/lib/format/text';
-import { formatWeek, getWeekRange } from '@/lib/training/periods';
-import { compareWithRecentAverage, formatTotals } from '@/lib/training/summary';
+import { formatWeek, getWeekRange } from '@/lib/periods';
+import { compareWithRecentAverage, formatTotals } from '@/lib/trainingSummary';
 import { trainingSessionCollection, type TrainingSession } from '@domain/trainingSession';
 
 /** The body of a toast, whose background is the inverse of the screen's. */

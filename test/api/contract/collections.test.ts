@@ -6,6 +6,8 @@ const COLLECTION_CASES = [
   { path: '/horses', nullableField: 'breed', value: 'Connemara' },
   { path: '/health-records', nullableField: 'followUpDate', value: '2099-01-01' },
   { path: '/training-sessions', nullableField: 'durationMin', value: 45 },
+  { path: '/appointments', nullableField: 'provider', value: 'Tom' },
+  { path: '/reminders', nullableField: 'endDate', value: '2099-01-01' },
 ] as const;
 
 describe.each(CONTRACT_TARGETS)('the $name', ({ createUser }) => {

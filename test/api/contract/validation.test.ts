@@ -17,6 +17,11 @@ const INVALID_FIELDS = [
   ['/training-sessions', 'rating', 11],
   ['/training-sessions', 'rating', 6.5],
   ['/training-sessions', 'rating', '7'],
+  ['/appointments', 'startsAt', '2027-03-10T09:00'],
+  ['/appointments', 'startsAt', '2027-02-30T09:00:00Z'],
+  ['/appointments', 'reminderOn', 'yes'],
+  ['/reminders', 'intervalWeeks', 53],
+  ['/reminders', 'endDate', '2026-03-08'],
 ] as const;
 
 describe.each(CONTRACT_TARGETS)('validation on the $name', ({ createUser }) => {

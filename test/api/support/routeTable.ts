@@ -10,6 +10,12 @@ export const PROTECTED_ROUTES = [
   'PATCH /me',
   'DELETE /me',
   'GET /me/export',
+  'GET /calendar',
+  'GET /horses/:id/summary',
+  'GET /horses/:id/ratings',
+  'GET /horses/:id/photo',
+  'POST /horses/:id/photo',
+  'DELETE /horses/:id/photo',
   'GET /training-sessions/stats',
   'GET /training-sessions/export',
   'GET /health-records/:id/rechecks',
@@ -29,7 +35,7 @@ export function buildRouteRequest(route: string, id: string) {
   return {
     method,
     path: pathPattern.replace(':id', id),
-    query: { horseId: id },
+    query: route === 'GET /calendar' ? { from: '2026-03-01', to: '2026-03-31' } : { horseId: id },
     body: hasBody
       ? { ...SAMPLE_FIELDS[pathPattern], horseId: id, notes: 'Changed', breed: 'Changed' }
       : undefined,

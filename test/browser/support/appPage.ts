@@ -1,5 +1,10 @@
 import { expect, type Page } from '@playwright/test';
+import type { MemoryReminders } from '../../../dev/standIns/memoryReminders';
 import { generateEmail, generatePassword } from '../../support/testUser';
+
+declare global {
+  var reminders: MemoryReminders;
+}
 
 type Name = string | RegExp;
 
@@ -69,8 +74,17 @@ export class AppPage {
     await expect(this.getButton('Save').or(this.getButton('Retry'))).toBeHidden();
   }
 
+  async choosePhoto(buffer: Buffer, mimeType = 'image/png') {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton('Choose photo'),
+    ]);
+    await chooser.setFiles({ name: 'photo', mimeType, buffer });
+  }
+
   async openSignIn() {
     await this.open();
+    await this.pressButton('Skip');
   }
 
   async submitSignIn({ email, password }: { email: string; password: string }) {
@@ -103,7 +117,7 @@ export class AppPage {
     await this.page.unroute(isApiUrl);
   }
 
-  async setNotificationPermission(permission: string) {
+  async setNotificationPermission(permission: 'granted' | 'denied') {
     await this.page.evaluate((value) => globalThis.reminders.setPermission(value), permission);
   }
 

@@ -13,6 +13,7 @@ export let user: TestUser;
 
 beforeEach(async () => {
   api = new FakeApi();
+  api.stubRoute('GET /calendar', { items: [] });
   user = await signUpOnboardedUser(api.transport);
 });
 
@@ -21,6 +22,7 @@ export async function launchApp(serviceOverrides = {}) {
   const services = createPhoneServices('https://trotwell.example');
   render(<App services={{ ...services, apiClient: api, ...serviceOverrides }} />);
   await advanceTime(100);
+  if (screen.queryByText('Skip')) await pressButton('Skip');
 }
 
 export async function closeApp() {

@@ -5,9 +5,10 @@ import { openAndroidPicker } from './nativeDatePicker';
 
 /** Drives the real picker component through its native boundary. A null `date` cancels. */
 export async function pickDate(label: string, date: Date | null) {
+  const setAction = label === 'Time' ? 'timeSetAction' : 'dateSetAction';
   const selection = { timestamp: date?.getTime(), utcOffset: 0 };
   openAndroidPicker.mockResolvedValue({
-    action: date ? 'dateSetAction' : 'dismissedAction',
+    action: date ? setAction : 'dismissedAction',
     ...selection,
   });
   await pressButton(new RegExp(`^${label}: `));

@@ -9,8 +9,8 @@ import {
   type DayRange,
 } from '@domain/days';
 import type { Period } from '@domain/trainingStats';
-import { formatDayAndMonth, formatWithYear } from '../format/dates';
-import { weekStartsOn } from '../weekStart';
+import { formatDayAndMonth, formatWithYear } from './format/dates';
+import { weekStartsOn } from './weekStart';
 
 const MAX_WEEKLY_SPAN_DAYS = 120;
 const MAX_MONTHLY_SPAN_DAYS = 730;

@@ -1,6 +1,6 @@
 import { TRAINING_TYPE_LABELS, type TrainingSession } from '@domain/trainingSession';
 import type { TrainingTotals } from '@domain/trainingStats';
-import { formatCount, formatDecimal, formatMinutes, joinDetails } from '../format/text';
+import { formatCount, formatDecimal, formatMinutes, joinDetails } from './format/text';
 
 const RECENT_SESSION_COUNT = 10;
 

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Illustration, type IllustrationName } from '@/components/art/Illustration';
+import { DetailHeader } from '@/components/entries/DetailHeader';
+import { formColumn, spacing } from '@/constants/theme';
+
+interface CardContent {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+}
+
+export const WALKTHROUGH_CARDS: CardContent[] = [
+  {
+    illustration: 'horses',
+    title: 'Horses',
+    message: 'Keep a profile for every horse you look after, with their whole story in one place.',
+  },
+  {
+    illustration: 'training',
+    title: 'Training',
+    message: 'Log a session in three taps, and watch the good days add up.',
+  },
+  {
+    illustration: 'health',
+    title: 'Health',
+    message: 'Record every visit, set a follow-up, and see a recovery at a glance.',
+  },
+  {
+    illustration: 'calendar',
+    title: 'Appointments',
+    message: 'See the whole month, and get a reminder the day before the vet or farrier comes.',
+  },
+];
+
+export interface CardPagerProps {
+  index: number;
+  onIndexChange(index: number): void;
+}
+
+export function WalkthroughCard({ illustration, title, message }: CardContent): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  // A scroll view would take the swipe, so the drawing shrinks to leave room for large text.
+  const illustrationWidth = Math.min(272, height * 0.4) / Math.max(1, fontScale) ** 2;
+
+  return (
+    <View style={styles.card}>
+      <DetailHeader
+        art={<Illustration name={illustration} width={illustrationWidth} />}
+        title={title}
+        subtitle={message}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...formColumn, flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xl },
+});
