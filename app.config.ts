@@ -5,6 +5,11 @@ import { firebaseFiles, hasFirebaseFiles } from './firebase.config';
 const APP_ID = 'com.trotwell.app';
 const BRAND_GREEN = '#17402F';
 
+// Fails the build. The web app needs no URL, so a missing one fails in the phone entry instead.
+if (process.env.EXPO_PUBLIC_API_URL?.startsWith('https://') === false) {
+  throw new Error('EXPO_PUBLIC_API_URL must be an https:// URL.');
+}
+
 const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',

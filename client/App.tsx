@@ -1,6 +1,3 @@
-import { Montserrat_400Regular } from '@expo-google-fonts/montserrat/400Regular';
-import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
-import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import Feather from '@react-native-vector-icons/feather/fonts/Feather.ttf';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
@@ -16,10 +13,11 @@ import { SessionProvider } from '@/contexts/session';
 import { ThemeProvider } from '@/contexts/theme';
 import { addFailureReporting, reportError } from '@/lib/crashReports';
 import { connectDeviceEvents } from '@/lib/deviceEvents';
+import { STARTUP_TEXT_FONTS } from '@/lib/fonts';
 import { SessionSwitch } from '@/navigation/SessionSwitch';
 import type { Services } from '@/types/services';
 
-const FONT_FILES = { Montserrat_400Regular, Montserrat_600SemiBold, Montserrat_700Bold, Feather };
+const FONT_FILES = { ...STARTUP_TEXT_FONTS, Feather };
 
 void preventAutoHideAsync();
 connectDeviceEvents();

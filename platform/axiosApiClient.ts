@@ -22,11 +22,14 @@ export function createAxiosApiClient(baseUrl: string): ApiClient {
           isDownload || body instanceof FormData ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
         headers: token ? { Authorization: `Bearer ${token}` } : {},
       });
+      // Text instead of JSON is a truncated response, or the sign-in page of a Wi-Fi network.
+      if (typeof response.data === 'string' && response.status !== 204) throw new ApiError(null);
       return response.data;
     } catch (error) {
       if (!isAxiosError<ErrorBody>(error)) throw error;
       // An AxiosError holds the token and the request body, so it must not leave this module.
-      throw new ApiError(error.response?.status || null, error.response?.data);
+      const { status = 0, data } = error.response ?? {};
+      throw status >= 400 ? new ApiError(status, data) : new ApiError(null);
     }
   }
 

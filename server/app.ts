@@ -60,8 +60,6 @@ export function createApp(context: ServerContext, options: AppOptions): Express 
   app.get('/', (_request, response) => response.redirect('/app'));
   app.use('/app', createWebAppRouter(config.WEB_DIRECTORY));
 
-  app.use(createLegalPagesRouter(config.SUPPORT_EMAIL));
-
   app.use(disableCaching);
   app.get('/healthz', async (_request, response) => {
     await db.query(sql`SELECT 1`);
@@ -86,6 +84,8 @@ export function createApp(context: ServerContext, options: AppOptions): Express 
   app.use('/calendar', createCalendarRouter(db));
   app.use('/health-records', createHealthRecordRouter(db));
   app.use('/training-sessions', createTrainingSessionRouter(db));
+
+  app.use(createLegalPagesRouter(config.SUPPORT_EMAIL));
 
   app.use(() => {
     throw new NotFoundError();

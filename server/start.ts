@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import closeWithGrace from 'close-with-grace';
 import { createApp, type AppOptions } from './app';
 import { AttemptLimiter } from './auth/attemptLimiter';
@@ -8,6 +7,7 @@ import { BackgroundTasks } from './backgroundTasks';
 import type { ServerContext } from './context';
 import { connectDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
+import { createHttpServer } from './http/httpServer';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
@@ -24,7 +24,7 @@ export async function startServer(options: StartOptions): Promise<ServerContext>
   const backgroundTasks = new BackgroundTasks(logger);
   const context = { config, logger, mailer, db, passwordHasher, attemptLimiter, backgroundTasks };
 
-  const server = createServer(createApp(context, options));
+  const server = createHttpServer(createApp(context, options));
   await once(server.listen({ port: config.PORT, host: config.HOST }), 'listening');
   logger.info({ address: server.address() }, 'listening');
   logger.flush();

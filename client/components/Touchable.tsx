@@ -13,11 +13,21 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+  // react-native-web handles Space only for buttons. React Native's types omit key events.
+  const keyboardProps = props.role && {
+    onKeyDown(event: KeyboardEvent): void {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles.pressed]}
       onPress={() => onPress()}
+      {...keyboardProps}
       {...props}
     />
   );

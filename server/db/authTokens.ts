@@ -17,19 +17,25 @@ export async function issueToken(db: Queryable, userId: string): Promise<string>
   return token;
 }
 
-/** Returns the id of the token's owner, and extends the token's life at most once a day. */
-export async function verifyToken(db: Queryable, token: string): Promise<string | undefined> {
-  const tokenHash = hashToken(token);
-  const [row] = await db.query<{ ownerId: string; needsRenewal: boolean }>(sql`
+/** Returns each token's owner, or null. Extends a valid token's life at most once a day. */
+export async function verifyTokens(
+  db: Queryable,
+  tokens: readonly string[],
+): Promise<(string | null)[]> {
+  const tokenHashes = tokens.map(hashToken);
+  const rows = await db.query<{ ownerId: string | null; needsRenewal: boolean | null }>(sql`
     SELECT owner_id AS "ownerId", last_used_at < now() - interval '1 day' AS "needsRenewal"
-    FROM auth_tokens
-    WHERE token_hash = ${tokenHash} AND last_used_at > now() - interval '1 year'`);
-  if (row?.needsRenewal) {
+    FROM unnest(${tokenHashes}::bytea[]) WITH ORDINALITY AS request (hash, index)
+    LEFT JOIN auth_tokens ON token_hash = request.hash AND last_used_at > now() - interval '1 year'
+    ORDER BY request.index`);
+
+  const staleHashes = tokenHashes.filter((_, index) => rows[index]?.needsRenewal);
+  if (staleHashes.length > 0) {
     await db.query(
-      sql`UPDATE auth_tokens SET last_used_at = now() WHERE token_hash = ${tokenHash}`,
+      sql`UPDATE auth_tokens SET last_used_at = now() WHERE token_hash = ANY (${staleHashes})`,
     );
   }
-  return row?.ownerId;
+  return rows.map(({ ownerId }) => ownerId);
 }
 
 export async function revokeToken(db: Queryable, token: string): Promise<void> {

@@ -2,7 +2,7 @@ import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import type * as z from 'zod';
 import { CURSOR_MESSAGE, type Page, type PageQuery } from '@domain/collection';
 import { ValidationError } from '../errors';
-import { toColumn } from './statements';
+import { toColumnName } from './statements';
 
 export interface SortOrder {
   /** The sort fields, most significant first. The last one is unique. */
@@ -24,7 +24,7 @@ function decodeCursor(cursor: string, { keySchema }: SortOrder): unknown[] {
 
 /** Builds the keyset condition, ORDER BY and LIMIT. One extra row reveals a following page. */
 export function buildPageClauses(order: SortOrder, { limit, cursor }: PageQuery): Sql {
-  const columns = Object.keys(order.keySchema.shape).map(toColumn);
+  const columns = Object.keys(order.keySchema.shape).map((name) => raw(toColumnName(name)));
   const operator = raw(order.direction === 'ASC' ? '>' : '<');
   const afterCursor =
     cursor === undefined

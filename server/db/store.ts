@@ -2,9 +2,9 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 import type { ListFilters, Page, PageQuery, StoredRow } from '@domain/collection';
 import type { Database, Queryable } from './database';
 import { buildPageClauses, toPage, type SortOrder } from './paging';
-import { buildAssignments, buildInsertValues, buildSelectList, requireRow } from './statements';
+import { buildColumnList, buildInsertValues, buildSelectList, requireRow } from './statements';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 250;
 
 export interface RowKey {
   ownerId: string;
@@ -105,7 +105,8 @@ export class Store<Fields extends object, Row extends StoredRow & Fields> {
     // xmax is 0 only in a row version that an INSERT produced.
     const rows = await db.query<Row & { isCreated?: boolean }>(sql`
       INSERT INTO ${this.table} ${buildInsertValues({ ...values, ...key })}
-      ON CONFLICT (owner_id, id) DO UPDATE SET ${buildAssignments(values)}, updated_at = now()
+      ON CONFLICT (owner_id, id) DO UPDATE
+      SET (${buildColumnList(values)}, updated_at) = (${buildColumnList(values, 'excluded.')}, now())
       RETURNING ${this.selectList}, xmax = 0 AS "isCreated"`);
     const { isCreated = false, ...row } = requireRow(rows);
     return { row: row as Row, isCreated };

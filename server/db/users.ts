@@ -1,7 +1,7 @@
-import sql from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { profileSchema, type Profile, type ProfileFields } from '@domain/profile';
 import type { Database, Queryable } from './database';
-import { buildAssignments, buildInsertValues, buildSelectList, requireRow } from './statements';
+import { buildColumnList, buildInsertValues, buildSelectList, requireRow } from './statements';
 
 interface NewUser {
   email: string;
@@ -57,8 +57,10 @@ export function updateProfile(
     const previous = await getProfile(transaction, userId);
     const fields = parseFields(previous);
     // pg would encode a JavaScript array as a PostgreSQL array instead of as JSON.
-    const assignments = buildAssignments({ ...fields, contacts: JSON.stringify(fields.contacts) });
-    await transaction.query(sql`UPDATE users SET ${assignments} WHERE id = ${userId}`);
+    const values = { ...fields, contacts: JSON.stringify(fields.contacts) };
+    await transaction.query(sql`
+      UPDATE users SET (${buildColumnList(values)}) = (${join(Object.values(values))})
+      WHERE id = ${userId}`);
     return { ...previous, ...fields };
   });
 }

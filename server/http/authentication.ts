@@ -1,5 +1,6 @@
+import DataLoader from 'dataloader';
 import type { RequestHandler, Response } from 'express';
-import { verifyToken } from '../db/authTokens';
+import { verifyTokens } from '../db/authTokens';
 import type { Database } from '../db/database';
 import { UnauthorizedError } from '../errors';
 
@@ -16,9 +17,15 @@ declare module 'express-serve-static-core' {
 
 /** Sets `response.locals.caller` if the request has a valid bearer token. */
 export function identifyCaller(db: Database): RequestHandler {
+  // Requests that arrive together share one query. Nothing is cached, so revocation is immediate.
+  const ownerLoader = new DataLoader((tokens: readonly string[]) => verifyTokens(db, tokens), {
+    cache: false,
+    batchScheduleFn: (dispatch) => setImmediate(dispatch),
+  });
+
   return async (request, response, next) => {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const userId = token && (await verifyToken(db, token));
+    const userId = token && (await ownerLoader.load(token));
     if (token && userId) response.locals.caller = { userId, token };
     next();
   };

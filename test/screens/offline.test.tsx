@@ -83,3 +83,24 @@ describe('a blocked save', () => {
     expect(await listServerRows('/health-records')).toMatchObject([{ title: 'Trim' }]);
   });
 });
+
+test('a database outage keeps the data and the session, and ends without user action', async () => {
+  api.failWith(503);
+  await restartApp();
+  await openTab('Health');
+  expect(await screen.findByText('Couldn’t refresh')).toBeOnTheScreen();
+  expect(screen.getByText('Trim')).toBeOnTheScreen();
+
+  api.clearFault();
+  await advanceTime(16_000);
+
+  expect(screen.queryByText('Couldn’t refresh')).toBeNull();
+});
+
+test('a returning user sees the cached Dashboard before any response', async () => {
+  api.delayResponses(() => 60_000);
+
+  await restartApp();
+
+  expect(screen.getByRole('radio', { name: 'Juniper' })).toBeOnTheScreen();
+});

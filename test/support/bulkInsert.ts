@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { foldText } from '@domain/search';
 import { executeSql } from '../../dev/postgres';
-import { toColumn } from '../../server/db/statements';
+import { toColumnName } from '../../server/db/statements';
 
 /** Inserts `rows` in one statement, for amounts that would take too long through the API. */
 export async function insertRows(
@@ -22,7 +22,7 @@ export async function insertRows(
       ...row,
     };
     return Object.fromEntries(
-      Object.entries(fields).map(([name, value]) => [toColumn(name).text, value]),
+      Object.entries(fields).map(([name, value]) => [toColumnName(name), value]),
     );
   });
   await executeSql(

@@ -1,9 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import packageJson from '../../package.json';
 
 const SOURCE_SERVER_ARGS = ['--require', 'tsx/cjs', 'server/index.ts'];
-export const BUILT_SERVER_ARGS = ['dist/server/index.js'];
+export const BUILT_SERVER_ARGS = packageJson.scripts.start.split(' ').slice(1);
 
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 
