@@ -2,7 +2,7 @@ import Feather from '@react-native-vector-icons/feather/fonts/Feather.ttf';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorScreen } from '@/components/feedback/ErrorScreen';
@@ -20,10 +20,11 @@ import type { Services } from '@/types/services';
 const FONT_FILES = { ...STARTUP_TEXT_FONTS, Feather };
 
 void preventAutoHideAsync();
-connectDeviceEvents();
 
 export function App({ services }: { services: Services }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  // Not at import: the entry point configures NetInfo later, which removes all of its listeners.
+  useEffect(() => connectDeviceEvents(), []);
   const { crashReporter } = services;
   const reportingServices = useMemo(
     () => ({

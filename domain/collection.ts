@@ -3,7 +3,7 @@ import type { DayRange, Instant } from './days';
 import type { FieldMessages } from './errors';
 import { buildIntegerSchema } from './fields';
 
-export const DEFAULT_PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 
 /** The fields that the server sets on every row. */

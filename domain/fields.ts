@@ -63,8 +63,15 @@ export function isValidDay(value: unknown): value is Day {
   return daySchema.safeParse(value).success;
 }
 
-export const instantSchema = z.iso
-  .datetime({ offset: true, error: 'Enter a real date and time.' })
+const INSTANT_MESSAGE = 'Enter a real date and time.';
+
+export const instantSchema = z
+  .string(INSTANT_MESSAGE)
+  // ISO 8601 allows omitting the seconds and the colon of the offset, and zod does not.
+  .overwrite((text) =>
+    text.replace(/T\d\d:\d\d(?!:)/, '$&:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .pipe(z.iso.datetime({ offset: true, error: INSTANT_MESSAGE }))
   .transform((instant) => new Date(instant).toISOString())
   .refine((instant) => isValidDay(instant.slice(0, 10)), DAY_RANGE_MESSAGE);
 

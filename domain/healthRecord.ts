@@ -51,7 +51,7 @@ export function hasOpenFollowUp(record: HealthRecord): record is FollowUp {
 }
 
 function checkRules(
-  { date, followUpDate, recheckOfId }: HealthRecordFields,
+  { horseId, date, followUpDate, recheckOfId }: HealthRecordFields,
   { getPossibleDays, previous }: RuleContext<HealthRecordFields>,
 ): FieldMessages {
   const today = getPossibleDays(new Date());
@@ -60,7 +60,9 @@ function checkRules(
   if (isNewDate && followUpDate < today.from) {
     return { followUpDate: 'The follow-up date can’t be in the past.' };
   }
-  if (recheckOfId && date > today.to) return { date: 'A recheck can’t be dated in the future.' };
+  // An edit cannot remove the link, except by moving the record to another horse.
+  const isRecheck = recheckOfId || (previous?.recheckOfId && previous.horseId === horseId);
+  if (isRecheck && date > today.to) return { date: 'A recheck can’t be dated in the future.' };
   return {};
 }
 

@@ -25,6 +25,10 @@ const fieldsSchema = z.object({
   horseId: horseIdSchema,
   title: buildRequiredTextSchema(MAX_LENGTH.title, 'Enter a title.'),
   firstAt: instantSchema,
+  /** `firstAt` as the user's clock showed it, which keeps the time of day in any time zone. */
+  firstAtLocal: z.iso
+    .datetime({ local: true, precision: -1, error: 'Enter a real date and time.' })
+    .nullable(),
   repeat: buildEnumSchema(REPEAT_LABELS, 'Choose how often.'),
   intervalWeeks: buildIntegerSchema(1, 52, INTERVAL_MESSAGE).nullable(),
   endDate: daySchema.nullable(),
@@ -53,8 +57,13 @@ export const recurringReminderCollection: Collection<RecurringReminderFields, Re
   path: '/reminders',
   fieldsSchema,
   filtersSchema: z.object({ horseId: horseIdSchema.optional() }),
-  defaults: { intervalWeeks: null, endDate: null, active: true },
+  defaults: { firstAtLocal: null, intervalWeeks: null, endDate: null, active: true },
   checkRules,
+  // A client that changes only `firstAt` would otherwise leave the old clock time in force.
+  deriveFields: ({ firstAt, firstAtLocal }, previous) =>
+    firstAt !== previous?.firstAt && firstAtLocal === previous?.firstAtLocal
+      ? { firstAtLocal: null }
+      : {},
   matchesFilters: (reminder, { horseId }) => !horseId || reminder.horseId === horseId,
   compareRows: (first, second) =>
     compareKeys(first.firstAt, second.firstAt) || compareKeys(first.id, second.id),

@@ -13,10 +13,11 @@ const MIN_LEAD_TIME_MS = 1000;
 
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
+  // Expo Go can refuse to create it. Notifications then use the library's default channel.
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
-  });
+  }).catch(() => null);
 }
 
 async function scheduleNotification(
@@ -69,8 +70,8 @@ function subscribeToTaps(listener: (link: string) => void): () => void {
   return () => subscription.remove();
 }
 
-function openExactAlarmSettings(): void {
-  void startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+async function openExactAlarmSettings(): Promise<void> {
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
     data: `package:${applicationId}`,
   });
 }

@@ -1,12 +1,21 @@
+import express from 'express';
 import * as z from 'zod';
 
 const DATABASE_URL_MESSAGE = 'must be a URL such as postgres://user:password@localhost/trotwell';
+
+function isProxyList(text: string): boolean {
+  try {
+    return Boolean(express().set('trust proxy', text));
+  } catch {
+    return false;
+  }
+}
 
 // Express reads a string as a list of addresses, so hop counts and booleans need their own types.
 const trustProxySchema = z.union([
   z.string().regex(/^\d+$/).transform(Number),
   z.stringbool({ truthy: ['true'], falsy: ['false'] }),
-  z.string(),
+  z.string().refine(isProxyList, 'must be a list of addresses, subnets or names such as loopback'),
 ]);
 
 const configSchema = z

@@ -13,7 +13,7 @@ export function HorseSelectChip({ horseId, onChange }: HorseSelectChipProps): Re
   return (
     <SelectChip
       label="Filter by horse"
-      icon="horse"
+
       choices={[
         { value: undefined, label: 'All horses' },
         ...horses.map(({ id, name }) => ({ value: id, label: name })),

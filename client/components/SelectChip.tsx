@@ -1,21 +1,15 @@
 import type { ReactElement } from 'react';
 import { useDialog } from '@/contexts/dialog';
-import type { IconName } from '@/types/icons';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './ChoiceChips';
-
-interface SelectChipProps<Value> extends ChoiceProps<Value> {
-  icon?: IconName;
-}
 
 /** Shows the current choice, and opens a dialog with all of them. */
 export function SelectChip<Value>({
   label,
-  icon,
   choices,
   value,
   onChange,
-}: SelectChipProps<Value>): ReactElement {
+}: ChoiceProps<Value>): ReactElement {
   const showDialog = useDialog();
   const selectedLabel = choices.find((choice) => choice.value === value)?.label ?? label;
 
@@ -35,7 +29,7 @@ export function SelectChip<Value>({
     <Chip
       aria-label={`${label}: ${selectedLabel}`}
       label={selectedLabel}
-      icon={icon}
+
       trailingIcon="chevron-down"
       isSelected={value !== undefined}
       onPress={showChoices}

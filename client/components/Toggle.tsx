@@ -16,7 +16,9 @@ export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
   });
   return (
     <Switch
-      aria-label={label}
+      // The native Switch ignores aria-label, and on iOS aligns itself to the top.
+      accessibilityLabel={label}
+      style={{ alignSelf: 'center' }}
       value={value}
       onValueChange={onChange}
       thumbColor={colors.switchThumb}

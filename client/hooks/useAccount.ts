@@ -10,7 +10,7 @@ interface Account {
 }
 
 export function useAccount(): Account {
-  const { sendRequest, end: endSession } = useSession();
+  const { sendRequest, deleteAccount, end: endSession } = useSession();
 
   return {
     async signOut() {
@@ -20,9 +20,6 @@ export function useAccount(): Account {
     },
     signOutOtherDevices: () => sendRequest({ method: 'POST', path: '/auth/signout-others' }),
     changePassword: (body) => sendRequest({ method: 'POST', path: '/auth/password', body }),
-    async deleteAccount() {
-      await sendRequest({ method: 'DELETE', path: '/me' });
-      await endSession();
-    },
+    deleteAccount,
   };
 }

@@ -1,7 +1,8 @@
 import { Linking } from 'react-native';
 import { useToday } from '@/contexts/clock';
 import { useToast } from '@/contexts/toast';
-import { buildContactCard, replaceContact } from '@/lib/contacts';
+import { buildContactCard } from '@/lib/contactCard';
+import { replaceContact } from '@/lib/contacts';
 import { shareText } from '@/lib/sharing';
 import type { Contact } from '@domain/profile';
 import { useAction, type Action } from './useAction';

@@ -33,8 +33,11 @@ export function useFollowUpCompletion(): { markDone: Action<string>; reopen: Act
 
   const reopen = useAction('Not reopened', (id: string) => updateRow(id, { followUpDoneAt: null }));
   const markDone = useAction('Not marked done', async (id: string) => {
-    await updateRow(id, { followUpDoneAt: new Date().toISOString() });
-    showToast({ message: 'Marked done', action: { label: 'Undo', onPress: () => reopen.run(id) } });
+    const { title } = await updateRow(id, { followUpDoneAt: new Date().toISOString() });
+    showToast({
+      message: `${title} marked done`,
+      action: { label: 'Undo', onPress: () => reopen.run(id) },
+    });
   });
 
   return { markDone, reopen };

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { OVERDUE_SUMMARY_KEY } from '@/constants/storageKeys';
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import { UNPERSISTED } from '@/lib/cache/queryKeys';
-import { OVERDUE_SUMMARY_KEY, TEST_NOTIFICATION_ID } from '@/lib/notifications/reconciler';
+import { TEST_NOTIFICATION_ID } from '@/lib/notifications/reconciler';
 import type { ScheduledNotification } from '@/types/reminders';
 import { useStoredValue } from './useStoredValue';
 
@@ -14,6 +15,7 @@ interface NotificationSettings {
   pending: ScheduledNotification[] | undefined;
   hasOverdueSummary: boolean;
   setOverdueSummary(isEnabled: boolean): Promise<void>;
+  openExactAlarmSettings(): Promise<void>;
   sendTestNotification(): Promise<void>;
 }
 
@@ -34,6 +36,11 @@ export function useNotificationSettings(): NotificationSettings {
     async setOverdueSummary(isEnabled) {
       await storeOverdueSummary(isEnabled);
       await notifications?.reconcile();
+    },
+    async openExactAlarmSettings() {
+      await reminders?.openExactAlarmSettings?.();
+      // Whether an alarm is exact is decided when it is set.
+      await notifications?.rearmAll();
     },
     async sendTestNotification() {
       await reminders?.schedule(

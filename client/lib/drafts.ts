@@ -1,9 +1,10 @@
+import { DRAFT_KEY_PREFIX } from '@/constants/storageKeys';
 import type { SendRequest } from '@/types/apiClient';
 import { compareKeys, type Collection } from '@domain/collection';
 import type { Instant } from '@domain/days';
 import { healthRecordCollection } from '@domain/healthRecord';
 import { trainingSessionCollection } from '@domain/trainingSession';
-import { DRAFT_KEY_PREFIX, type JsonStorage } from './storage';
+import type { JsonStorage } from './storage';
 
 const DRAFT_COLLECTIONS = { health: healthRecordCollection, training: trainingSessionCollection };
 

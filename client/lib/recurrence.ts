@@ -2,7 +2,9 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { MAX_DAY, toDay, type Day } from '@domain/days';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { MAX_DAY, toDay, type Day, type Instant } from '@domain/days';
 import { REPEAT_LABELS, type Schedule } from '@domain/recurringReminder';
 
 interface OccurrenceLimits {
@@ -16,9 +18,18 @@ function getStepDays({ repeat, intervalWeeks }: Schedule): number {
   return 7 * (repeat === 'everyNWeeks' ? (intervalWeeks ?? 1) : 1);
 }
 
-/** Always counts from `firstAt`: adding a month twice to 31 January would give 28 March. */
+export function getFirstOccurrence({ firstAt, firstAtLocal }: Schedule): Date {
+  return parseISO(firstAtLocal ?? firstAt);
+}
+
+/** Returns the `firstAtLocal` of `firstAt` in the device's time zone. */
+export function toLocalDateTime(firstAt: Instant): string {
+  return formatISO(firstAt).slice(0, 16);
+}
+
+/** Always counts from the first: adding a month twice to 31 January would give 28 March. */
 function getOccurrence(schedule: Schedule, index: number): Date {
-  const first = new Date(schedule.firstAt);
+  const first = getFirstOccurrence(schedule);
   return schedule.repeat === 'monthly'
     ? addMonths(first, index)
     : addDays(first, index * getStepDays(schedule));
@@ -26,10 +37,11 @@ function getOccurrence(schedule: Schedule, index: number): Date {
 
 /** Returns an index whose predecessors are all before `date`, so old occurrences are skipped. */
 function findStartIndex(schedule: Schedule, date: Date): number {
+  const first = getFirstOccurrence(schedule);
   const index =
     schedule.repeat === 'monthly'
-      ? differenceInCalendarMonths(date, schedule.firstAt)
-      : Math.floor(differenceInCalendarDays(date, schedule.firstAt) / getStepDays(schedule));
+      ? differenceInCalendarMonths(date, first)
+      : Math.floor(differenceInCalendarDays(date, first) / getStepDays(schedule));
   return Math.max(0, index);
 }
 

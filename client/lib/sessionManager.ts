@@ -22,6 +22,7 @@ export interface Session {
   sendRequest: SendRequest;
   storeProfile(profile: Profile): Promise<void>;
   trackRoute(route: StackRoute | undefined): void;
+  deleteAccount(): Promise<void>;
   /** Removes the account from this device. It sends no request. */
   end(): Promise<void>;
 }
@@ -73,14 +74,17 @@ export class SessionManager {
     const { apiClient, tokenStore, reminders, crashReporter } = this.services;
     const lifetime = new AbortController();
     let currentRoute = resumeRoute;
+    let isDeletionRequested = false;
+
+    // Another browser tab can end or replace the stored session.
+    const isCurrent = async (): Promise<boolean> => (await tokenStore.read()) === token;
 
     const endSession = async (expiredSession?: ExpiredSession): Promise<void> => {
       if (lifetime.signal.aborted) return;
       lifetime.abort();
       await session.notifications?.stop();
-      // Another browser tab may have replaced the stored session already.
-      const isCurrent = (await tokenStore.read()) === token;
-      await (isCurrent ? this.clearDevice(expiredSession) : this.restore());
+      if (await isCurrent()) await this.clearDevice(expiredSession);
+      else await this.restore();
     };
 
     async function sendRequest<Body>(request: ApiRequest): Promise<Body> {
@@ -88,7 +92,9 @@ export class SessionManager {
         return await apiClient.sendRequest<Body>({ ...request, token });
       } catch (error) {
         const { id: userId, email } = session.storedProfile;
-        if (hasStatus(error, 401)) await endSession({ userId, email, route: currentRoute });
+        const expiredSession = { userId, email, route: currentRoute };
+        if (hasStatus(error, 401))
+          await endSession(isDeletionRequested ? undefined : expiredSession);
         throw error;
       }
     }
@@ -109,11 +115,18 @@ export class SessionManager {
         }),
       sendRequest,
       async storeProfile(latestProfile) {
+        if (!(await isCurrent())) return endSession();
         session.storedProfile = latestProfile;
         if (!lifetime.signal.aborted) await accountStorage.write(PROFILE_KEY, latestProfile);
       },
       trackRoute(route) {
         currentRoute = route;
+      },
+      async deleteAccount() {
+        // If the response is lost, a later 401 means that the account is gone, not expired.
+        isDeletionRequested = true;
+        await sendRequest({ method: 'DELETE', path: '/me' });
+        await endSession();
       },
       end: () => endSession(),
     };

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DRAFT_KEY_PREFIX, PREFERENCE_KEY_PREFIX } from '@/constants/storageKeys';
 
 interface TextStorage {
   getItem(key: string): Promise<string | null>;
@@ -16,7 +17,6 @@ export interface JsonStorage {
 }
 
 const ACCOUNT_PREFIX = 'account:';
-export const DRAFT_KEY_PREFIX = 'draft:';
 
 function getUserPrefix(userId: string): string {
   return `${ACCOUNT_PREFIX}${userId}:`;
@@ -61,10 +61,14 @@ export function createUserStorage(userId: string, signal: AbortSignal): JsonStor
   return createJsonStorage(getUserPrefix(userId), signal);
 }
 
-/** Removes all accounts' data, except the drafts of `draftOwnerId`. */
-export async function clearAccountData(draftOwnerId: string | undefined): Promise<void> {
-  const isKeptDraft = (key: string): boolean =>
-    draftOwnerId !== undefined && key.startsWith(getUserPrefix(draftOwnerId) + DRAFT_KEY_PREFIX);
+/** Removes all accounts' data, except the drafts and preferences of `returningUserId`. */
+export async function clearAccountData(returningUserId: string | undefined): Promise<void> {
+  const keptPrefixes = returningUserId
+    ? [DRAFT_KEY_PREFIX, PREFERENCE_KEY_PREFIX].map(
+        (prefix) => getUserPrefix(returningUserId) + prefix,
+      )
+    : [];
+  const isKept = (key: string): boolean => keptPrefixes.some((prefix) => key.startsWith(prefix));
   const keys = await listKeys(ACCOUNT_PREFIX);
-  await AsyncStorage.multiRemove(keys.filter((key) => !isKeptDraft(key)));
+  await AsyncStorage.multiRemove(keys.filter((key) => !isKept(key)));
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -30,7 +30,8 @@ export function TabBarItem({
 
   return (
     <Touchable
-      role="tab"
+      // iOS gives role="tab" no trait.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={dueCount > 0 ? `${label}, ${dueCount} due` : label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

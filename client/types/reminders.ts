@@ -28,6 +28,6 @@ export interface Reminders {
   /** Also reports the tap that launched the app. Returns the function that unsubscribes. */
   subscribeToTaps(listener: (link: string) => void): () => void;
   openSettings(): void;
-  /** Present where exact timing is a separate permission. */
-  openExactAlarmSettings?(): void;
+  /** Present where exact timing is a separate permission. Resolves when the user returns. */
+  openExactAlarmSettings?(): Promise<void>;
 }

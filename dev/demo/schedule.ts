@@ -40,7 +40,7 @@ export function buildDemoAppointments(today: Day): AppointmentFields[] {
 }
 
 export function buildDemoReminders(today: Day): RecurringReminderFields[] {
-  const defaults = { intervalWeeks: null, endDate: null, active: true };
+  const defaults = { firstAtLocal: null, intervalWeeks: null, endDate: null, active: true };
   return [
     {
       ...defaults,

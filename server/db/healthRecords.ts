@@ -6,7 +6,12 @@ import { NotFoundError } from '../errors';
 import type { Database, Queryable } from './database';
 import { buildLogConditions, NEWEST_FIRST } from './logEntries';
 import type { SortOrder } from './paging';
-import { buildChainIdsQuery, closeRecheckedFollowUp, detachFromChain } from './rechecks';
+import {
+  buildChainIdsQuery,
+  checkChainOrder,
+  closeRecheckedFollowUp,
+  detachFromChain,
+} from './rechecks';
 import { Store, type FieldsParser, type RowKey, type UpsertResult } from './store';
 import { runUserTransaction } from './users';
 
@@ -32,6 +37,9 @@ class HealthRecordStore extends Store<HealthRecordFields, HealthRecord> {
       if (previous && !isLinkUnchanged) await detachFromChain(transaction, previous);
       if (fields.recheckOfId && !isLinkUnchanged)
         await closeRecheckedFollowUp(transaction, key, fields);
+      // A late retry must not reopen a follow-up that was dealt with in the meantime.
+      if (fields.followUpDate === previous?.followUpDate)
+        fields.followUpDoneAt ??= previous.followUpDoneAt;
       return this.upsert(transaction, key, fields);
     });
   }
@@ -46,6 +54,8 @@ class HealthRecordStore extends Store<HealthRecordFields, HealthRecord> {
       const fields = parseFields(previous);
       const isMoved = fields.horseId !== previous.horseId;
       if (isMoved) await detachFromChain(transaction, previous);
+      else if (fields.date !== previous.date)
+        await checkChainOrder(transaction, previous, fields.date);
       const recheckOfId = isMoved ? null : previous.recheckOfId;
       return (await this.upsert(transaction, key, { ...fields, recheckOfId })).row;
     });

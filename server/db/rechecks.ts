@@ -1,8 +1,11 @@
 import sql, { type Sql } from 'sql-template-tag';
+import type { Day } from '@domain/days';
 import type { HealthRecord, HealthRecordFields } from '@domain/healthRecord';
 import { ValidationError } from '../errors';
 import type { Queryable } from './database';
 import type { RowKey } from './store';
+
+const CHAIN_ORDER_FIELDS = { date: 'This date would put a recheck before the record it follows.' };
 
 /** Closes the follow-up that the record `key` rechecks. */
 export async function closeRecheckedFollowUp(
@@ -10,16 +13,30 @@ export async function closeRecheckedFollowUp(
   { ownerId, id }: RowKey,
   { recheckOfId, horseId, date }: HealthRecordFields,
 ): Promise<void> {
-  const rows = await transaction.query(sql`
+  const [parent] = await transaction.query<{ date: Day }>(sql`
     UPDATE health_records
     SET updated_at = now(), follow_up_done_at =
       CASE WHEN follow_up_date IS NOT NULL THEN coalesce(follow_up_done_at, now()) END
-    WHERE owner_id = ${ownerId} AND id = ${recheckOfId} AND id <> ${id}
-      AND horse_id = ${horseId} AND date <= ${date}
-    RETURNING id`);
-  if (rows.length === 0) {
+    WHERE owner_id = ${ownerId} AND id = ${recheckOfId} AND id <> ${id} AND horse_id = ${horseId}
+    RETURNING date`);
+  if (!parent) {
     throw new ValidationError({ recheckOfId: 'Choose an earlier record of the same horse.' });
   }
+  if (parent.date > date) throw new ValidationError(CHAIN_ORDER_FIELDS);
+}
+
+/** Rejects a `date` that would put `record` before its parent or after one of its rechecks. */
+export async function checkChainOrder(
+  transaction: Queryable,
+  record: HealthRecord,
+  date: Day,
+): Promise<void> {
+  const conflicts = await transaction.query(sql`
+    SELECT FROM health_records
+    WHERE owner_id = ${record.ownerId} AND (
+      (id = ${record.recheckOfId} AND date > ${date})
+      OR (recheck_of_id = ${record.id} AND date < ${date}))`);
+  if (conflicts.length > 0) throw new ValidationError(CHAIN_ORDER_FIELDS);
 }
 
 /** Links the rechecks of `record` to its parent, and reopens a parent that is left with none. */

@@ -13,7 +13,16 @@ const EARLIEST_FIRST: SortOrder = {
 
 export const recurringReminderStore = new Store<RecurringReminderFields, RecurringReminder>({
   tableName: 'recurring_reminders',
-  fieldNames: ['horseId', 'title', 'firstAt', 'repeat', 'intervalWeeks', 'endDate', 'active'],
+  fieldNames: [
+    'horseId',
+    'title',
+    'firstAt',
+    'firstAtLocal',
+    'repeat',
+    'intervalWeeks',
+    'endDate',
+    'active',
+  ],
   buildConditions: ({ horseId }) => buildOptionalCondition(sql`horse_id = ${horseId}`),
   getSortOrder: () => EARLIEST_FIRST,
 });

@@ -3,6 +3,7 @@ import type { ListFilters, Page, PageQuery, StoredRow } from '@domain/collection
 import type { Database, Queryable } from './database';
 import { buildPageClauses, toPage, type SortOrder } from './paging';
 import { buildColumnList, buildInsertValues, buildSelectList, requireRow } from './statements';
+import { runUserTransaction } from './users';
 
 const BATCH_SIZE = 250;
 
@@ -89,7 +90,11 @@ export class Store<Fields extends object, Row extends StoredRow & Fields> {
   }
 
   async delete(db: Database, key: RowKey): Promise<void> {
-    requireRow(await db.query(this.buildDelete(key)));
+    // Without the user's lock, a horse's cascade can deadlock with a write to a recheck chain.
+    const statement = this.buildDelete(key);
+    requireRow(
+      await runUserTransaction(db, key.ownerId, (transaction) => transaction.query(statement)),
+    );
   }
 
   protected buildSelect(key: RowKey): Sql {

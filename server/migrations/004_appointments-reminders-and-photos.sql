@@ -23,6 +23,7 @@ CREATE TABLE recurring_reminders (
   horse_id uuid NOT NULL,
   title text NOT NULL,
   first_at timestamptz(3) NOT NULL,
+  first_at_local text,
   repeat text NOT NULL,
   interval_weeks smallint,
   end_date date,

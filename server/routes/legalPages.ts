@@ -17,7 +17,7 @@ const PRIVACY_BODY = `
     <li>Your name, your e-mail address, and a one-way hash of your password.</li>
     <li>The contact details that you choose to add: your own, your yard’s, and your people to call.</li>
     <li>Your horses, their photos and everything that you log about them.</li>
-    <li>The day on which each of your sign-ins was last used.</li>
+    <li>The day on which each of your sign-ins was last used, and a hash of your latest reset code.</li>
     <li>For a few hours, a count of password and reset attempts, under a hash of the e-mail and
     network address.</li>
   </ul>
@@ -38,7 +38,8 @@ const DELETE_ACCOUNT_BODY = `
   <ol>
     <li>Sign in to Trotwell on your phone, or <a href="/app">in this browser</a>.</li>
     <li>On the Dashboard, open <b>Settings</b>, then <b>Delete account</b>.</li>
-    <li>Export your data if you want a copy, type your e-mail address, and confirm.</li>
+    <li>Export your data if you want a copy. The export has your records, but not your photos.</li>
+    <li>Type your e-mail address, and confirm.</li>
   </ol>
   <p>Your profile, contact details, horses, photos, records and sign-ins are removed from the
   database at once. This cannot be undone. A backup made earlier holds them until it is replaced.</p>

@@ -9,15 +9,15 @@ beforeAll(async () => {
 });
 
 describe.each(PROTECTED_ROUTES)('%s', (route) => {
-  const sendWithToken = (token?: string) =>
-    sendToServer({ ...buildRouteRequest(route, owner.id), token });
+  const sendAs = ({ token, credentials }) =>
+    sendToServer({ ...buildRouteRequest(route, owner.id, credentials), token });
 
   test.each([undefined, 'unknown-token'])('returns 401 for the token %s', async (token) => {
-    expect((await sendWithToken(token)).status).toBe(401);
+    expect((await sendAs({ ...owner.user, token })).status).toBe(401);
   });
 
   test('reveals nothing to another user', async () => {
-    const { status, body } = await sendWithToken((await createUser()).token);
+    const { status, body } = await sendAs(await createUser());
 
     const text = Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
     expect(status === 404).toBe(route.includes(':id'));
@@ -27,7 +27,7 @@ describe.each(PROTECTED_ROUTES)('%s', (route) => {
   test('lets another user change nothing', async () => {
     const expected = (await owner.user.get('/me/export')).body;
 
-    await sendWithToken((await createUser()).token);
+    await sendAs(await createUser());
 
     expect(await owner.user.get('/me/export')).toMatchObject({ status: 200, body: expected });
   });

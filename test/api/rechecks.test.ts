@@ -84,7 +84,6 @@ test('a horse with a chain can be deleted', async () => {
 test.each([
   ['an unknown record', async () => ({ recheckOfId: randomUUID() })],
   ['another horse’s record', async () => ({ horseId: (await user.createHorse()).id })],
-  ['a later record', async () => ({ date: '2025-12-31' })],
   ['itself', async () => ({ id: injury.id })],
 ])('a recheck of %s returns 422', async (_name, buildFields) => {
   const recheck = { ...SAMPLE_FIELDS['/health-records'], horseId, recheckOfId: injury.id };
@@ -105,4 +104,38 @@ test('a record whose follow-up date has passed can still be edited', async () =>
   });
 
   expect(status).toBe(200);
+});
+
+test.each([
+  ['before its parent', { date: '2025-12-31' }],
+  ['after its own recheck', { date: '2026-03-02' }],
+])('a recheck cannot be moved %s', async (_name, changes) => {
+  expect(Object.keys((await user.patch(getPath(firstRecheck), changes)).body.fields)).toEqual([
+    'date',
+  ]);
+});
+
+test('a recheck cannot be moved to the future, even with recheckOfId cleared', async () => {
+  const { status } = await user.patch(getPath(secondRecheck), {
+    date: '2099-01-01',
+    recheckOfId: null,
+  });
+
+  expect(status).toBe(422);
+});
+
+test('a repeated create does not reopen a follow-up that was dealt with', async () => {
+  await user.post('/health-records', injury);
+
+  expect(await isOpen(injury)).toBe(false);
+});
+
+test('a recheck cannot be created before its parent', async () => {
+  const { body } = await user.post('/health-records', {
+    ...firstRecheck,
+    id: randomUUID(),
+    date: '2025-12-31',
+  });
+
+  expect(Object.keys(body.fields)).toEqual(['date']);
 });

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { BUILT_SERVER_ARGS, spawnServer } from '../support/serverProcess';
 import { startSmtpServer } from '../support/smtpServer';
-import { generatePassword } from '../support/testUser';
+import { generatePassword, signUpOnboardedUser } from '../support/testUser';
+import { createHttpTransport } from '../support/transport';
 import { AppPage } from './support/appPage';
 import { expect, test } from './support/fixtures';
 
@@ -120,4 +121,29 @@ test.describe('deleting the account', () => {
     expect((await user.get('/me')).status).toBe(401);
     expect(await app.dumpStorage()).not.toContain(user.profile.id);
   });
+});
+
+test('a tab left open by the previous user does not restore their profile', async ({
+  app,
+  context,
+  user,
+}) => {
+  const nextUser = await signUpOnboardedUser(createHttpTransport(app.serverUrl));
+  await app.signIn(user);
+  const oldTab = new AppPage(await context.newPage(), app.serverUrl);
+  await oldTab.open('/settings/profile');
+  await oldTab.fillField('Yard name', 'Oak Yard');
+  await app.disconnectApi();
+  await app.pressButton('Settings');
+  await app.pressButton('Sign out');
+  await app.pressDialogButton('Sign out');
+  await app.getButton('Sign in').waitFor();
+  await app.reconnectApi();
+  await app.submitSignIn(nextUser.credentials);
+  await app.getButton('Settings').waitFor();
+
+  await oldTab.saveForm();
+  await app.open('/settings');
+
+  await expect(app.getText(nextUser.profile.email)).toBeVisible();
 });

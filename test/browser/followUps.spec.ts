@@ -1,7 +1,7 @@
 import { getDayFromToday } from '../support/testUser';
 import { expect, test } from './support/fixtures';
 
-test('a follow-up is set, rings, is rechecked, and the next one is pending', async ({
+test('a follow-up is set, fires, is rechecked, and the next one is pending', async ({
   app,
   page,
   user,
@@ -83,4 +83,23 @@ test.describe('notification settings', () => {
 
     await expect(app.getText('1 follow-up overdue')).toHaveCount(4);
   });
+});
+
+test('a double tap on Mark done closes one follow-up', async ({ app, page, user }) => {
+  const horseId = (await user.createHorse()).id;
+  for (const days of [1, 2])
+    await user.createRecord({ horseId, followUpDate: getDayFromToday(days) });
+  await page.clock.install();
+  await app.signIn(user);
+  await app.getButton('Mark done').hover();
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await app.getButton('Undo').waitFor();
+    await page.clock.runFor(200);
+  }
+
+  expect(await user.listAll('/health-records', { followUp: 'open' })).toHaveLength(1);
 });

@@ -48,3 +48,12 @@ test('the browser’s Back button asks first too', async ({ app, page }) => {
 
   await expect(app.getText('Discard your changes?')).toBeVisible();
 });
+
+test('the fields ignore taps while a save is in flight', async ({ app, page }) => {
+  await page.route('**/training-sessions/*', () => {});
+  await app.pressButton('Save');
+
+  await app.getChip('Hack').click({ force: true });
+
+  await expect(app.getChip('Flat Work')).toBeChecked();
+});

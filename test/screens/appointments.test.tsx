@@ -78,7 +78,7 @@ test('a done trainer visit offers a training session', async () => {
 
   await pressButton('Log training session');
 
-  expect(await screen.findByRole('slider', { name: 'Performance rating' })).toBeOnTheScreen();
+  expect(await screen.findByRole('adjustable', { name: 'Performance rating' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('With Tom.');
 });
 

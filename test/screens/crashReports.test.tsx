@@ -20,7 +20,23 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
   },
 }));
 
-beforeEach(() => mockRecordError.mockReset());
+const enablePromiseRejectionTracker = jest.fn();
+
+beforeEach(() => {
+  mockRecordError.mockReset();
+  Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker } });
+});
+
+test('an unhandled rejection is reported without its message', () => {
+  createCrashlyticsReporter();
+
+  enablePromiseRejectionTracker.mock.lastCall[0].onUnhandled(
+    1,
+    new RangeError('rider@example.com'),
+  );
+
+  expect(mockRecordError.mock.lastCall[0].message).toBe('RangeError');
+});
 
 test('a build without the Firebase files has no reporter', () => {
   expect(loadCrashReporter()).toBeUndefined();

@@ -136,3 +136,24 @@ describe('with an open follow-up of the same type', () => {
     expect((await listServerRows('/health-records'))[0].recheckOfId).toBe(earlierRecord.id);
   });
 });
+
+test('the past-date error clears when the record’s date is corrected', async () => {
+  await startFarrierRecord();
+  await pickDate('Date', new Date('2026-12-01T12:00:00Z'));
+  await selectChip('1 week');
+  await pressButton('Save');
+
+  await selectChip('Today');
+
+  expect(screen.queryByText('The follow-up date can’t be in the past.')).toBeNull();
+});
+
+test('a veterinary record can deal with the follow-up of an injury', async () => {
+  await user.createRecord({ horseId, type: 'injury', title: 'Tendon', followUpDate: '2027-01-12' });
+  await launchSignedIn();
+  await pressButton('Log health');
+
+  await selectChip('Veterinary');
+
+  expect(screen.getByRole('radio', { name: /^Tendon · Due/ })).toBeOnTheScreen();
+});

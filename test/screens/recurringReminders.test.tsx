@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { setTimeZone } from '../support/timeZones';
 import { launchSignedIn, user } from './support/app';
 import { advanceTime, resumeApp } from './support/device';
-import { pressButton } from './support/interactions';
+import { fillField, pressButton, selectChip } from './support/interactions';
 import { listScheduledTimes, notificationCenter } from './support/nativeNotifications';
 
 const listTenMornings = (firstDayOfMonth: number) =>
@@ -33,4 +34,16 @@ test('switching a reminder off cancels them', async () => {
   await advanceTime(100);
 
   expect(listScheduledTimes()).toEqual([]);
+});
+
+test('a reminder set for 09:00 in London fires at 09:00 in New York', async () => {
+  await pressButton('New reminder');
+  await fillField('Title', 'Weigh tape');
+  await selectChip('Monthly');
+  await pressButton('Save');
+
+  setTimeZone('America/New_York');
+  await resumeApp();
+
+  expect(listScheduledTimes()).toContain('2027-02-09T14:00');
 });

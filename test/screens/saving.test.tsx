@@ -64,10 +64,10 @@ describe('a new session', () => {
   test('a screen reader can adjust the rating', async () => {
     const nativeEvent = { actionName: 'increment' };
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent });
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent });
     await advanceTime(50);
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '8 out of 10' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '8 out of 10' });
   });
 });
 

@@ -38,7 +38,7 @@ test('the form opens on the last past session’s horse, type and duration, even
 
   await pressButton('Log training');
 
-  expect(getSelectedChips()).toEqual(['Juniper', 'Poles', 'Today', '30']);
+  expect(getSelectedChips()).toEqual(['Juniper', 'Poles', '30', 'Today']);
 });
 
 test('picking another horse brings its own defaults and last note', async () => {
@@ -46,7 +46,7 @@ test('picking another horse brings its own defaults and last note', async () => 
 
   await selectChip('Bramble');
 
-  expect(getSelectedChips()).toEqual(['Bramble', 'Hack', 'Today', '60']);
+  expect(getSelectedChips()).toEqual(['Bramble', 'Hack', '60', 'Today']);
   expect(screen.getByText('Spooky')).toBeOnTheScreen();
 });
 
@@ -81,7 +81,7 @@ describe('after saving', () => {
   test('"Log for another horse" opens the form on the other horse', async () => {
     await pressButton('Log for another horse');
 
-    expect(getSelectedChips()).toEqual(['Bramble', 'Hack', 'Today', '60']);
+    expect(getSelectedChips()).toEqual(['Bramble', 'Hack', '60', 'Today']);
   });
 });
 
@@ -113,4 +113,19 @@ test('a slow search response does not overwrite a newer one', async () => {
 
   expect(screen.getByText('More leg')).toBeOnTheScreen();
   expect(screen.queryByText('Spooky')).toBeNull();
+});
+
+test('week totals are still shown offline on the next day', async () => {
+  api.stubRoute('GET /training-sessions/stats', {
+    byPeriod: [{ start: '2027-01-04', count: 2, minutes: 90 }],
+  });
+  await openTab('Training');
+  await screen.findByText('2 sessions · 90 min');
+  api.failWith('offline');
+  jest.setSystemTime(new Date('2027-01-09T10:00:00Z'));
+
+  await restartApp();
+  await openTab('Training');
+
+  expect(await screen.findByText('2 sessions · 90 min')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
 import { api, launchSignedIn, user } from './support/app';
+import { dumpStorage } from './support/device';
 import { fillField, pressButton, selectChip } from './support/interactions';
 
 const FARRIER = { role: 'farrier', name: 'Tom', phone: '+442079460958' };
@@ -84,4 +85,16 @@ describe('the exported file', () => {
 
     expect(getSharedFile().exists).toBe(false);
   });
+});
+
+test('retrying an account deletion whose response was lost leaves nothing on the device', async () => {
+  await pressButton('Delete account');
+  await fillField('Type your e-mail to confirm', user.profile.email);
+  api.failWith('lostResponse');
+  await pressButton('Delete my account');
+  api.clearFault();
+
+  await pressButton('Delete my account');
+
+  expect(await dumpStorage()).not.toContain('account:');
 });

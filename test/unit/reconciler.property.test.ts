@@ -19,6 +19,12 @@ const WRITES = {
       horseId,
       followUpDate: getFutureDay(days),
     }),
+  recheck: ({ records, horseId, recordId }) =>
+    records.createRow(randomUUID(), {
+      ...SAMPLE_FIELDS['/health-records'],
+      horseId,
+      recheckOfId: recordId,
+    }),
   moveDate: ({ records, recordId, days }) =>
     records.updateRow(recordId, { followUpDate: getFutureDay(days) }),
   clearDate: ({ records, recordId }) => records.updateRow(recordId, { followUpDate: null }),
@@ -119,7 +125,7 @@ async function runScenario(followUpCount: number, steps) {
     const expected = await listExpected(user);
     expect(await listActual(phone)).toEqual(expected);
 
-    // A launch with no signal and no alarms must rebuild the same set from storage.
+    // A launch with no network and no alarms must rebuild the same set from storage.
     await phone.reminders.clear();
     phone.api.failWith('offline');
     phone.restart();

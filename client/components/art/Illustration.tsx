@@ -1,4 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '@/contexts/theme';
 import { CalendarScene } from './CalendarScene';
@@ -10,10 +11,11 @@ export type IllustrationName = 'horses' | 'health' | 'training' | 'calendar';
 
 interface IllustrationProps {
   name: IllustrationName;
-  width?: number;
+  maxWidth?: number;
 }
 
 const ASPECT_RATIO = 4 / 3;
+const FULL_SIZE_WINDOW_HEIGHT = 780;
 
 const SCENES: Record<IllustrationName, ComponentType> = {
   horses: StableScene,
@@ -23,7 +25,10 @@ const SCENES: Record<IllustrationName, ComponentType> = {
 };
 
 /** Hidden from screen readers because the empty state's text carries the meaning. */
-export function Illustration({ name, width = 220 }: IllustrationProps): ReactElement {
+export function Illustration({ name, maxWidth = 220 }: IllustrationProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  // On a short screen or with large text, the drawing shrinks to leave room for the words.
+  const width = maxWidth * Math.min(1, height / fontScale / FULL_SIZE_WINDOW_HEIGHT) ** 2;
   const colors = useColors();
   const Scene = SCENES[name];
 

@@ -55,6 +55,7 @@ export const RatingChart = memo(function RatingChart({
             yAxisOffset={MIN_RATING}
             maxValue={MAX_RATING - MIN_RATING}
             noOfSections={3}
+            showFractionalValues={false}
             yAxisLabelWidth={Y_AXIS_WIDTH}
             yAxisThickness={0}
             yAxisTextStyle={[typography.caption, { color: colors.muted }]}

@@ -1,14 +1,19 @@
 import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { DialogContext, type DialogOptions } from '@/contexts/dialog';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Button } from '../Button';
-import { Sheet } from '../layout/Sheet';
+import { Sheet, SheetOverlay } from '../layout/Sheet';
 import { VStack } from '../Stack';
 import { Text } from '../Text';
+
+// A failure can open a dialog at any time, and iOS cannot present a Modal over an open picker.
+const DialogSheet = Platform.OS === 'ios' ? SheetOverlay : Sheet;
 
 /** Implements `useDialog`. Alert.alert does nothing in a browser and has three buttons at most. */
 export function DialogHost({ children }: PropsWithChildren): ReactElement {
   const [dialog, setDialog] = useState<DialogOptions>();
+  useAnnouncement(dialog?.title);
   const closeDialog = (): void => setDialog(undefined);
   const showDialog = useCallback((options: DialogOptions) => {
     Keyboard.dismiss();
@@ -19,7 +24,7 @@ export function DialogHost({ children }: PropsWithChildren): ReactElement {
     <DialogContext value={showDialog}>
       {children}
       {dialog && (
-        <Sheet title={dialog.title} onClose={closeDialog}>
+        <DialogSheet title={dialog.title} onClose={closeDialog}>
           {dialog.message && <Text color="muted">{dialog.message}</Text>}
           <VStack gap="sm">
             {dialog.actions.map(({ onPress, ...action }, index) => (
@@ -35,7 +40,7 @@ export function DialogHost({ children }: PropsWithChildren): ReactElement {
             ))}
             <Button label={dialog.cancelLabel ?? 'Cancel'} variant="plain" onPress={closeDialog} />
           </VStack>
-        </Sheet>
+        </DialogSheet>
       )}
     </DialogContext>
   );

@@ -4,7 +4,7 @@ import { Banner } from './Banner';
 import type { QueryState } from './QueryView';
 import { Skeleton } from './Skeleton';
 
-export function SectionFailure({
+function SectionFailure({
   query: { error, refetch },
 }: {
   query: QueryState<unknown>;

@@ -1,12 +1,14 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
 import { ToastContext, type ToastOptions } from '@/contexts/toast';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { VStack } from '../Stack';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 const SHORT_TIMEOUT_MS = 2500;
 const LONG_TIMEOUT_MS = 10_000;
@@ -48,11 +50,11 @@ function Toast({
 /** Implements `useToast`. A toast closes after a timeout, or at the next touch elsewhere. */
 export function ToastHost({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<ToastOptions>();
+  useAnnouncement(toast?.message);
   const closeToast = (): void => setToast(undefined);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeoutMs = toast.action || toast.details ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
     const timeoutId = setTimeout(() => setToast(undefined), timeoutMs);
     return () => clearTimeout(timeoutId);
@@ -69,6 +71,7 @@ export function ToastHost({ children }: PropsWithChildren): ReactElement {
         {children}
       </VStack>
       {toast && <Toast {...toast} onClose={closeToast} />}
+      {toast && <DoubleTapGuard trigger={toast} />}
     </ToastContext>
   );
 }

@@ -17,11 +17,12 @@ export function ChoiceField<Fields extends FieldValues>({
   onChanged,
 }: ChoiceFieldProps<Fields>): ReactElement {
   const {
-    field: { ref, value, onChange },
+    field: { ref, value, onChange, onBlur: markTouched },
     fieldState: { error },
   } = useController({ control, name });
 
   function selectChoice(nextValue: unknown): void {
+    markTouched();
     if (nextValue === value) return;
     onChange(nextValue);
     onChanged?.();

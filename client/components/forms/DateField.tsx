@@ -62,5 +62,5 @@ export function DateField<Fields extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  input: { flexGrow: 1, flexBasis: 165 },
+  input: { flexGrow: 1, flexBasis: 158 },
 });

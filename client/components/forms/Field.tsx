@@ -9,6 +9,7 @@ import {
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Text } from '../Text';
 import { ScrollToFieldContext } from './ScrollToFieldContext';
 
@@ -30,8 +31,10 @@ interface FieldProps extends PropsWithChildren {
 
 export function Field({ label, hint, errorMessage, focusRef, children }: FieldProps): ReactElement {
   const scrollToField = use(ScrollToFieldContext);
+  useAnnouncement(errorMessage);
   const viewRef = useRef<View>(null);
-  useImperativeHandle(focusRef, () => ({ focus: () => scrollToField?.(viewRef.current) }));
+  const scrollIntoView = (): void => scrollToField?.(viewRef.current);
+  useImperativeHandle(focusRef, () => ({ focus: scrollIntoView }));
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.field}>
@@ -45,7 +48,7 @@ export function Field({ label, hint, errorMessage, focusRef, children }: FieldPr
       </View>
       {children}
       {errorMessage && (
-        <Text role="alert" aria-live="polite" variant="detail" color="danger">
+        <Text role="alert" variant="detail" color="danger" onLayout={scrollIntoView}>
           {errorMessage}
         </Text>
       )}

@@ -2,6 +2,7 @@ import { useRef, useState, type ComponentRef, type ReactElement, type ReactNode 
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formColumn, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Banner } from '../feedback/Banner';
 import { ScreenFooter } from '../layout/ScreenFooter';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
@@ -9,22 +10,41 @@ import { ScrollToFieldContext } from './ScrollToFieldContext';
 
 interface FormLayoutProps {
   errorMessage?: string;
+  /** Locks the fields, because a change made now would not be part of the request. */
+  isPending: boolean;
   footer: ReactNode;
   children: ReactNode;
 }
 
+const SCROLL_DELAY_MS = 50;
+
 /** Scrolling fields, with the error banner and `footer` pinned above the keyboard. */
-export function FormLayout({ errorMessage, footer, children }: FormLayoutProps): ReactElement {
+export function FormLayout({
+  errorMessage,
+  isPending,
+  footer,
+  children,
+}: FormLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const contentRef = useRef<View>(null);
+  const fieldOffsets = useRef<number[]>([]);
   const [footerHeight, setFooterHeight] = useState(0);
+  useAnnouncement(errorMessage);
+
+  // Several fields can fail at once. The topmost one is shown.
+  function scrollToTopmostField(): void {
+    const offsets = fieldOffsets.current.splice(0);
+    if (offsets.length === 0) return;
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, Math.min(...offsets) - spacing.lg) });
+  }
 
   function scrollToField(field: View | null): void {
     if (!contentRef.current) return;
-    field?.measureLayout(contentRef.current, (_x, y) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, y - spacing.lg) }),
-    );
+    field?.measureLayout(contentRef.current, (_x, y) => {
+      fieldOffsets.current.push(y);
+      setTimeout(scrollToTopmostField, SCROLL_DELAY_MS);
+    });
   }
 
   return (
@@ -35,7 +55,11 @@ export function FormLayout({ errorMessage, footer, children }: FormLayoutProps):
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
       >
-        <View ref={contentRef} collapsable={false} style={styles.fields}>
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.fields, isPending && styles.locked]}
+        >
           {children}
         </View>
       </KeyboardAwareScrollView>
@@ -50,6 +74,7 @@ export function FormLayout({ errorMessage, footer, children }: FormLayoutProps):
 }
 
 const styles = StyleSheet.create({
+  locked: { opacity: 0.6, pointerEvents: 'box-only' },
   scrollContent: { flexGrow: 1 },
   fields: { ...formColumn, flexGrow: 1, gap: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -21,6 +21,7 @@ export function FormScreen({
 
   return (
     <FormLayout
+      isPending={isPending}
       errorMessage={error ? `Not saved. ${describeError(error)}` : undefined}
       footer={
         <Button

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { combineDayAndTime, toClockTime, toDay } from '@domain/days';
+import { combineDayAndTime, toClockTime, toDay, type Instant } from '@domain/days';
 import { isValidDay } from '@domain/fields';
 import { HStack } from '../Stack';
 import { DateTimeInput } from './DateTimeInput';
@@ -17,7 +17,8 @@ export function InstantField<Fields extends FieldValues>({
   control,
   name,
   label,
-}: ControlledFieldProps<Fields>): ReactElement {
+  onChanged,
+}: ControlledFieldProps<Fields> & { onChanged?(instant: Instant): void }): ReactElement {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -30,7 +31,9 @@ export function InstantField<Fields extends FieldValues>({
 
   function updateParts({ day, time }: LocalParts): void {
     setParts({ day, time });
-    onChange(isValidDay(day) && time ? combineDayAndTime(day, time).toISOString() : '');
+    const instant = isValidDay(day) && time ? combineDayAndTime(day, time).toISOString() : '';
+    onChange(instant);
+    if (instant) onChanged?.(instant);
   }
 
   return (

@@ -33,7 +33,7 @@ export function IntegerField<Fields extends FieldValues>({
             label={`${label} presets`}
             choices={presets}
             value={value}
-            onChange={(preset) => onChange(preset === value ? null : preset)}
+            onChange={onChange}
           />
         )}
         <View style={styles.input}>

@@ -44,6 +44,7 @@ export function IntroForm({
         {progress}
       </View>
       <FormLayout
+        isPending={isPending}
         errorMessage={error ? describeError(error) : undefined}
         footer={
           <>

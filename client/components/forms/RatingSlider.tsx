@@ -72,7 +72,8 @@ export function RatingSlider({ label, value = 0, onChange }: RatingSliderProps):
       ref={trackRef}
       accessible
       tabIndex={0}
-      role="slider"
+      // iOS gives role="slider" no trait.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={value ? MIN_RATING : 0}
       aria-valuemax={MAX_RATING}
@@ -82,6 +83,8 @@ export function RatingSlider({ label, value = 0, onChange }: RatingSliderProps):
       onAccessibilityAction={({ nativeEvent }) => applyStep(nativeEvent.actionName)}
       onStartShouldSetResponderCapture={recordTouchStart}
       onMoveShouldSetResponderCapture={isHorizontalDrag}
+      // Returning true keeps Android's scroll view from taking over the drag.
+      onResponderGrant={() => true}
       onResponderMove={followDrag}
       onResponderTerminationRequest={() => false}
       style={[styles.track, { backgroundColor: colors.surface }]}

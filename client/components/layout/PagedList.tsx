@@ -47,7 +47,7 @@ export function PagedList<Item extends { id: string }>({
       {() =>
         items.length === 0 ? (
           <ScrollScreen refreshControl={refreshControl} keyboardShouldPersistTaps="handled">
-            {emptyState}
+            <View style={styles.emptyState}>{emptyState}</View>
           </ScrollScreen>
         ) : (
           <View style={styles.list}>
@@ -76,5 +76,6 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   list: { ...contentColumn, flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: sizes.floatingButton + spacing.xxl },
+  emptyState: { flexGrow: 1, paddingBottom: sizes.floatingButton },
   item: { paddingVertical: spacing.xs },
 });

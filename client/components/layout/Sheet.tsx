@@ -11,50 +11,58 @@ interface SheetProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/** A modal card: at the bottom on a phone, within reach of a thumb, and centered when wide. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+/** A card over a scrim: at the bottom on a phone, and centered in a wide window. */
+export function SheetOverlay({ title, onClose, children }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
 
+  return (
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.overlay,
+        {
+          backgroundColor: colors.scrim,
+          justifyContent: isWide ? 'center' : 'flex-end',
+          paddingTop: insets.top + spacing.xxl,
+          paddingBottom: insets.bottom + spacing.sm,
+        },
+      ]}
+    >
+      <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.backdrop} />
+      <View
+        style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
+      >
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+export function Sheet(props: SheetProps): ReactElement {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={props.title}
+      onRequestClose={props.onClose}
     >
-      <View
-        style={[
-          styles.overlay,
-          {
-            backgroundColor: colors.scrim,
-            justifyContent: isWide ? 'center' : 'flex-end',
-            paddingTop: insets.top + spacing.xxl,
-            paddingBottom: insets.bottom + spacing.sm,
-          },
-        ]}
-      >
-        <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.backdrop} />
-        <View
-          style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
-        >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Text role="heading" aria-level={2} variant="heading">
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
-        </View>
-      </View>
+      <SheetOverlay {...props} />
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
+  overlay: { position: 'absolute', inset: 0, alignItems: 'center', paddingHorizontal: spacing.sm },
   backdrop: { position: 'absolute', inset: 0, outlineWidth: 0, outlineStyle: 'solid' },
   sheet: {
     width: '100%',

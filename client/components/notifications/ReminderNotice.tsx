@@ -11,7 +11,7 @@ interface ReminderNoticeProps {
   tooLateMessage: string;
 }
 
-/** Says in a form when reminders will ring, or why none will. Asks for permission if needed. */
+/** Says in a form when reminders will fire, or why none will. Asks for permission if needed. */
 export function ReminderNotice({ times, tooLateMessage }: ReminderNoticeProps): ReactElement {
   const now = useNow();
   const today = useToday();

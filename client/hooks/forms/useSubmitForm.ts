@@ -8,6 +8,7 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type * as z from 'zod';
 import { ApiError } from '@/lib/apiError';
 
@@ -45,7 +46,7 @@ export function useSubmitForm<Fields extends FieldValues, Result>({
     resolver: zodResolver(schema as z.ZodType<Fields, Fields>),
     defaultValues: defaultValues as DefaultValues<Fields>,
   });
-  const { dirtyFields, isSubmitting } = form.formState;
+  const { dirtyFields, errors, isSubmitting } = form.formState;
   const [error, setError] = useState<unknown>();
   const [success, setSuccess] = useState<{ result: Result }>();
   // `isSubmitting` updates a render too late to stop a double tap.
@@ -57,6 +58,13 @@ export function useSubmitForm<Fields extends FieldValues, Result>({
     if (success) reportSuccess(success.result);
   }, [success]);
 
+  // The library revalidates only the edited field, but another field can fix a broken rule.
+  const hasRuleError = Object.values(errors).some((fieldError) => fieldError?.type === 'custom');
+  const { subscribe, trigger } = form;
+  useEffect(() => {
+    if (hasRuleError) return subscribe({ formState: { values: true }, callback: () => trigger() });
+  }, [hasRuleError, subscribe, trigger]);
+
   function showFailure(failure: unknown, fields: Fields): void {
     const messages = Object.entries(failure instanceof ApiError ? failure.fields : {});
     const fieldMessages = messages.filter(([name]) => name in fields);
@@ -67,6 +75,7 @@ export function useSubmitForm<Fields extends FieldValues, Result>({
   }
 
   async function sendFields(fields: Fields): Promise<void> {
+    Keyboard.dismiss();
     try {
       setSuccess({ result: await send(fields) });
       void notificationAsync(NotificationFeedbackType.Success);

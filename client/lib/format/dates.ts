@@ -5,7 +5,11 @@ const locale = getLocales()[0].languageTag;
 
 /** Parses and formats in UTC, so the result does not depend on the device's time zone. */
 function createDayFormatter(options: Intl.DateTimeFormatOptions): (day: Day) => string {
-  const formatter = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+  const formatter = new Intl.DateTimeFormat(locale, {
+    ...options,
+    timeZone: 'UTC',
+    calendar: 'gregory',
+  });
   return (day) => formatter.format(new Date(`${day}T12:00:00Z`));
 }
 

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { subHours } from 'date-fns/subHours';
+import { OVERDUE_SUMMARY_KEY } from '@/constants/storageKeys';
 import type { SendRequest } from '@/types/apiClient';
 import type { Reminders, ScheduledNotification } from '@/types/reminders';
 import type { JsonStorage } from '../storage';
@@ -14,7 +15,6 @@ import {
 } from './planInputs';
 
 export const TEST_NOTIFICATION_ID = 'test';
-export const OVERDUE_SUMMARY_KEY = 'hasOverdueSummary';
 const PLAN_INPUTS_KEY = 'planInputs';
 
 interface ReconcilerOptions {
@@ -52,6 +52,12 @@ export class NotificationReconciler {
     // A later run may have applied a change that this response predates.
     if (loadedInputs && runIndex === this.latestRunIndex)
       await this.updateInputs(() => loadedInputs);
+  }
+
+  /** Schedules every notification again, as at a cold start. */
+  rearmAll(): Promise<void> {
+    this.armedIds.clear();
+    return this.reconcile();
   }
 
   async listPending(): Promise<ScheduledNotification[]> {

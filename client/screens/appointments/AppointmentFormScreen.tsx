@@ -10,6 +10,7 @@ import { focusOnReturn } from '@/components/forms/returnKey';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { TextField } from '@/components/forms/TextField';
 import { ReminderNotice } from '@/components/notifications/ReminderNotice';
+import { useToday } from '@/contexts/clock';
 import { useCloseForm } from '@/hooks/forms/useCloseForm';
 import { useRowForm } from '@/hooks/forms/useRowForm';
 import { useInitialHorseId } from '@/hooks/useHorses';
@@ -23,6 +24,7 @@ import {
   type Appointment,
   type AppointmentFields,
 } from '@domain/appointment';
+import { addToDay } from '@domain/days';
 import { healthRecordCollection } from '@domain/healthRecord';
 
 interface AppointmentFormProps {
@@ -31,11 +33,13 @@ interface AppointmentFormProps {
 }
 
 function AppointmentForm({ existing, prefill = {} }: AppointmentFormProps): ReactElement {
+  // The first day that always leaves time for the 24-hour reminder.
+  const defaultDay = addToDay(useToday(), { days: 2 });
   const { form, submission } = useRowForm({
     collection: appointmentCollection,
     existing,
     prefill: {
-      startsAt: suggestStartTime(),
+      startsAt: suggestStartTime(defaultDay),
       ...prefill,
       horseId: useInitialHorseId(prefill.horseId),
     },

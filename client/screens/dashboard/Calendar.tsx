@@ -34,7 +34,12 @@ export function Calendar(): ReactElement {
       <Card isFlush style={styles.card}>
         <HStack>
           <IconButton icon="chevron-left" label="Previous month" onPress={() => shiftMonth(-1)} />
-          <Text aria-live="polite" variant="strong" align="center" style={styles.month}>
+          <Text
+            accessibilityLiveRegion="polite"
+            variant="strong"
+            align="center"
+            style={styles.month}
+          >
             {formatLongMonth(monthStart)}
           </Text>
           <IconButton icon="chevron-right" label="Next month" onPress={() => shiftMonth(1)} />

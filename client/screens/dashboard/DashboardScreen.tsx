@@ -35,7 +35,7 @@ export function DashboardScreen(): ReactElement {
         <>
           <IconButton
             isFilled
-            icon="repeat"
+            icon="bell"
             label="Recurring reminders"
             onPress={() => navigation.navigate('Reminders')}
           />

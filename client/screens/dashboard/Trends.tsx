@@ -8,6 +8,7 @@ import { Section } from '@/components/Section';
 import { Segments } from '@/components/Segments';
 import { Text } from '@/components/Text';
 import { DAY_COUNT_CHOICES } from '@/constants/ranges';
+import { TRENDS_HORSE_KEY } from '@/constants/storageKeys';
 import { useToday } from '@/contexts/clock';
 import { useReport } from '@/hooks/useReport';
 import { useStoredValue } from '@/hooks/useStoredValue';
@@ -51,7 +52,7 @@ function RatingGraphs({
 }
 
 export function Trends({ horses }: { horses: Horse[] }): ReactElement {
-  const [storedHorseId, setStoredHorseId] = useStoredValue<string>('trendsHorseId');
+  const [storedHorseId, setStoredHorseId] = useStoredValue<string>(TRENDS_HORSE_KEY);
   const [dayCount, setDayCount] = useState(90);
   const horse = horses.find(({ id }) => id === storedHorseId) ?? horses[0];
   const isChoiceLoaded = storedHorseId !== undefined;

@@ -19,9 +19,10 @@ import {
   type HealthRecord,
   type HealthRecordFields,
 } from '@domain/healthRecord';
+import { ChainWarning } from './ChainWarning';
 import { FollowUpFields } from './FollowUpFields';
 import { RecheckField } from './RecheckField';
-import { TitleField } from './TitleField';
+import { clearSuggestedTitle, TitleField } from './TitleField';
 import { useKeepFollowUpInterval } from './useKeepFollowUpInterval';
 
 interface HealthRecordFormProps {
@@ -54,17 +55,24 @@ export function HealthRecordForm({
   const [lastRecord] = useRecentEntries(healthRecordCollection, { horseId });
   useKeepFollowUpInterval(form);
 
+  function resetRecheckLink(): void {
+    const isPrefilledHorse = form.getValues('horseId') === prefill.horseId;
+    form.setValue('recheckOfId', isPrefilledHorse ? (prefill.recheckOfId ?? null) : null);
+  }
+
   return (
     <EntryFormScreen
       {...rowForm}
       header={!existing && !draft && <DraftList openForm={{ kind: 'health', id: rowForm.id }} />}
-      onHorseChanged={() => form.setValue('recheckOfId', null)}
+      onHorseChanged={existing ? undefined : resetRecheckLink}
     >
+      {existing && existing.horseId !== horseId && <ChainWarning recordId={existing.id} />}
       <ChoiceField
         control={control}
         name="type"
         label="Type"
         choices={toChoices(HEALTH_TYPE_LABELS)}
+        onChanged={() => clearSuggestedTitle(form)}
       />
       {!existing && <RecheckField control={control} />}
       <TitleField form={form} />

@@ -5,7 +5,15 @@ import { useToday } from '@/contexts/clock';
 import { useOpenFollowUps } from '@/hooks/useFollowUps';
 import { describeDueDate } from '@/lib/followUps/status';
 import { joinDetails } from '@/lib/format/text';
-import type { HealthRecordFields } from '@domain/healthRecord';
+import { HEALTH_TYPE_BY_PROVIDER, PROVIDER_BY_HEALTH_TYPE } from '@/lib/visitTypes';
+import type { HealthRecordFields, HealthType } from '@domain/healthRecord';
+
+/** A vet's visit can also deal with the follow-up of an injury, illness or rehabilitation. */
+function canRecheck(type: HealthType | undefined, followUpType: HealthType): boolean {
+  return (
+    type === followUpType || type === HEALTH_TYPE_BY_PROVIDER[PROVIDER_BY_HEALTH_TYPE[followUpType]]
+  );
+}
 
 /** Lets the user say which open follow-up a new record deals with. Nothing is preselected. */
 export function RecheckField({
@@ -20,7 +28,7 @@ export function RecheckField({
   });
   const choices = useOpenFollowUps()
     .filter((followUp) => followUp.horseId === horseId)
-    .filter((followUp) => followUp.type === type || followUp.id === recheckOfId)
+    .filter((followUp) => canRecheck(type, followUp.type) || followUp.id === recheckOfId)
     .map(({ id, title, followUpDate }) => ({
       value: id,
       label: joinDetails(title, describeDueDate(followUpDate, today)),

@@ -17,6 +17,12 @@ const SUGGESTED_TITLES: Record<HealthType, string[]> = {
   other: ['Clipping', 'General check'],
 };
 
+/** Call after a change of type: a suggestion picked for the previous type no longer fits. */
+export function clearSuggestedTitle(form: UseFormReturn<HealthRecordFields>): void {
+  const isSuggestion = Object.values(SUGGESTED_TITLES).flat().includes(form.getValues('title'));
+  if (isSuggestion && form.getFieldState('title').isDirty) form.resetField('title');
+}
+
 export function TitleField({ form }: { form: UseFormReturn<HealthRecordFields> }): ReactElement {
   const { control, setValue } = form;
   const [type, title] = useWatch({ control, name: ['type', 'title'] });

@@ -5,6 +5,7 @@ import { RowLoader } from '@/components/forms/FormLoader';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { NameField } from '@/components/forms/NameField';
 import { focusOnReturn, submitOnReturn } from '@/components/forms/returnKey';
+import { useHorseFilterState } from '@/contexts/horseFilter';
 import { useCloseForm } from '@/hooks/forms/useCloseForm';
 import { useRowForm } from '@/hooks/forms/useRowForm';
 import { useSaveHorsePhoto } from '@/hooks/useHorsePhoto';
@@ -15,6 +16,7 @@ import { PhotoPicker, type PhotoChange } from './PhotoPicker';
 
 function HorseForm({ existing }: { existing: Horse | undefined }): ReactElement {
   const [photoChange, setPhotoChange] = useState<PhotoChange>();
+  const [, setFilteredHorseId] = useHorseFilterState();
   const savePhoto = useSaveHorsePhoto();
   const closeForm = useCloseForm(photoChange ? 'Horse saved. Uploading the photo…' : 'Horse saved');
   const { form, submission } = useRowForm({
@@ -23,6 +25,8 @@ function HorseForm({ existing }: { existing: Horse | undefined }): ReactElement 
     prefill: { name: '' },
     onSaved: (horse) => {
       if (photoChange !== undefined) savePhoto.run({ horse, uri: photoChange });
+      // A filter on another horse would hide the new one.
+      if (!existing) setFilteredHorseId(undefined);
       closeForm();
     },
   });

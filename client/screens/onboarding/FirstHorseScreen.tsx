@@ -9,7 +9,7 @@ export function FirstHorseScreen(): ReactElement {
 
   return (
     <OnboardingStep
-      art={<Illustration name="horses" width={260} />}
+      art={<Illustration name="horses" maxWidth={260} />}
       title="Now for your horse"
       subtitle="Everything you log belongs to a horse. You can add more of them at any time."
       submitLabel="Add my horse"

@@ -22,19 +22,19 @@ export function PermissionScreen({ navigation }: OnboardingScreenProps): ReactEl
     onSuccess: openNextStep,
   });
 
-  function postpone(): void {
+  function postponePermission(): void {
     void storePermission('undetermined');
     openNextStep();
   }
 
   return (
     <OnboardingStep
-      art={<Illustration name="calendar" width={260} />}
+      art={<Illustration name="calendar" maxWidth={260} />}
       title="Never miss what’s due"
       subtitle={`Trotwell tells you when the farrier, a jab or a recheck is due. ${EXPLANATIONS[permission]}`}
       submitLabel={canAsk ? 'Allow notifications' : 'Next'}
       submission={{ submit: canAsk ? mutate : openNextStep, isPending, error }}
-      secondaryAction={canAsk ? { label: 'Not now', onPress: postpone } : undefined}
+      secondaryAction={canAsk ? { label: 'Not now', onPress: postponePermission } : undefined}
     />
   );
 }

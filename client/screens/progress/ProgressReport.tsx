@@ -7,11 +7,12 @@ import { QueryView } from '@/components/feedback/QueryView';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/Section';
 import { StatGrid } from '@/components/StatGrid';
+import { useToday } from '@/contexts/clock';
 import { useOpenEntryForm } from '@/hooks/useOpenEntryForm';
 import { useTrainingStats } from '@/hooks/useTrainingStats';
 import { formatDayAndMonth, formatShortMonth } from '@/lib/format/dates';
 import { choosePeriod, listPeriodStarts } from '@/lib/periods';
-import { countDaysBetween, getYear, type Day, type DayRange } from '@domain/days';
+import { countDaysBetween, getLastDays, getYear, type Day } from '@domain/days';
 import type { Period, TrainingStats } from '@domain/trainingStats';
 import { TypeMix } from './TypeMix';
 
@@ -23,19 +24,22 @@ const PERIOD_FORMATTERS: Record<Period, (start: Day) => string> = {
 
 interface ProgressReportProps {
   horseId: string | undefined;
-  range: DayRange;
+  /** The range always ends today. */
+  start: { dayCount: number } | { from: Day };
 }
 
-export function ProgressReport({ horseId, range }: ProgressReportProps): ReactElement {
+export function ProgressReport({ horseId, start }: ProgressReportProps): ReactElement {
+  const today = useToday();
+  const range = 'from' in start ? { ...start, to: today } : getLastDays(start.dayCount, today);
   const openEntryForm = useOpenEntryForm();
   const period = choosePeriod(range);
-  const query = useTrainingStats({ horseId, ...range }, period);
+  const query = useTrainingStats({ horseId, ...start }, period);
 
   function renderStats(stats: TrainingStats): ReactElement {
     const restDayCount = countDaysBetween(range.from, range.to) + 1 - stats.daysTrained;
-    const bars = listPeriodStarts(range, period).map((start) => ({
-      label: PERIOD_FORMATTERS[period](start),
-      value: stats.byPeriod.find((totals) => totals.start === start)?.minutes ?? 0,
+    const bars = listPeriodStarts(range, period).map((periodStart) => ({
+      label: PERIOD_FORMATTERS[period](periodStart),
+      value: stats.byPeriod.find((totals) => totals.start === periodStart)?.minutes ?? 0,
     }));
 
     return (

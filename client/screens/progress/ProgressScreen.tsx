@@ -8,7 +8,6 @@ import { DAY_COUNT_CHOICES } from '@/constants/ranges';
 import { useToday } from '@/contexts/clock';
 import { useTrainingStats } from '@/hooks/useTrainingStats';
 import type { ScreenProps } from '@/types/routes';
-import { getLastDays } from '@domain/days';
 import { ProgressReport } from './ProgressReport';
 
 const RANGE_CHOICES = [...DAY_COUNT_CHOICES, { value: null, label: 'All time' }];
@@ -18,16 +17,13 @@ function AllTimeReport({ horseId }: { horseId: string | undefined }): ReactEleme
   const today = useToday();
   return (
     <QueryView ignoresRefetchErrors query={useTrainingStats({ horseId }, 'year')}>
-      {({ firstDate }) => (
-        <ProgressReport horseId={horseId} range={{ from: firstDate ?? today, to: today }} />
-      )}
+      {({ firstDate }) => <ProgressReport horseId={horseId} start={{ from: firstDate ?? today }} />}
     </QueryView>
   );
 }
 
 export function ProgressScreen({ navigation, route }: ScreenProps<'Progress'>): ReactElement {
   const horseId = route.params?.horseId;
-  const today = useToday();
   const [dayCount, setDayCount] = useState<number | null>(90);
 
   return (
@@ -42,7 +38,7 @@ export function ProgressScreen({ navigation, route }: ScreenProps<'Progress'>): 
         <Segments label="Range" choices={RANGE_CHOICES} value={dayCount} onChange={setDayCount} />
       </Toolbar>
       {dayCount ? (
-        <ProgressReport horseId={horseId} range={getLastDays(dayCount, today)} />
+        <ProgressReport horseId={horseId} start={{ dayCount }} />
       ) : (
         <AllTimeReport horseId={horseId} />
       )}

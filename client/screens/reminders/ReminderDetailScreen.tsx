@@ -8,7 +8,7 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useHorseLookup } from '@/hooks/useHorses';
 import { useRow } from '@/hooks/useRows';
 import { formatWithYear } from '@/lib/format/dates';
-import { describeRepeat } from '@/lib/recurrence';
+import { describeRepeat, getFirstOccurrence } from '@/lib/recurrence';
 import type { ScreenProps } from '@/types/routes';
 import { toDay } from '@domain/days';
 import { recurringReminderCollection } from '@domain/recurringReminder';
@@ -35,7 +35,7 @@ export function ReminderDetailScreen({
             facts={{
               Horse: findHorse(reminder.horseId)?.name,
               Repeats: describeRepeat(reminder),
-              From: formatWithYear(toDay(new Date(reminder.firstAt))),
+              From: formatWithYear(toDay(getFirstOccurrence(reminder))),
               Until: reminder.endDate && formatWithYear(reminder.endDate),
             }}
           />

@@ -15,7 +15,7 @@ import { useCloseForm } from '@/hooks/forms/useCloseForm';
 import { useRowForm } from '@/hooks/forms/useRowForm';
 import { useInitialHorseId } from '@/hooks/useHorses';
 import { suggestStartTime } from '@/lib/prefills';
-import { listOccurrences } from '@/lib/recurrence';
+import { getFirstOccurrence, listOccurrences, toLocalDateTime } from '@/lib/recurrence';
 import type { ScreenProps } from '@/types/routes';
 import {
   recurringReminderCollection,
@@ -47,10 +47,17 @@ interface ReminderFormProps {
 }
 
 function ReminderForm({ existing, horseId }: ReminderFormProps): ReactElement {
+  const firstAt = suggestStartTime();
   const { form, submission } = useRowForm({
     collection: recurringReminderCollection,
-    existing,
-    prefill: { horseId: useInitialHorseId(horseId), title: '', firstAt: suggestStartTime() },
+    // In another time zone, the form shows the clock time at which the reminder fires there.
+    existing: existing && { ...existing, firstAt: getFirstOccurrence(existing).toISOString() },
+    prefill: {
+      horseId: useInitialHorseId(horseId),
+      title: '',
+      firstAt,
+      firstAtLocal: toLocalDateTime(firstAt),
+    },
     onSaved: useCloseForm('Reminder saved'),
   });
   const { control } = form;
@@ -65,7 +72,12 @@ function ReminderForm({ existing, horseId }: ReminderFormProps): ReactElement {
         placeholder="Worm count, hoof oil…"
         autoComplete="off"
       />
-      <InstantField control={control} name="firstAt" label="First date and time" />
+      <InstantField
+        control={control}
+        name="firstAt"
+        label="First date and time"
+        onChanged={(instant) => form.setValue('firstAtLocal', toLocalDateTime(instant))}
+      />
       <ChoiceField
         control={control}
         name="repeat"

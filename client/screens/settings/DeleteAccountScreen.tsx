@@ -27,6 +27,7 @@ export function DeleteAccountScreen(): ReactElement {
 
   return (
     <FormLayout
+      isPending={isPending}
       errorMessage={error ? `Not deleted. ${describeError(error)}` : undefined}
       footer={
         <Button
@@ -41,7 +42,7 @@ export function DeleteAccountScreen(): ReactElement {
       <DetailHeader
         art={<IconBadge icon="alert-triangle" color="danger" size={72} />}
         title="This can’t be undone"
-        subtitle="Your profile, contact details, horses and photos will be deleted, with every health record, training session, appointment and reminder."
+        subtitle="Your profile, contact details, horses and photos will be deleted, with every health record, training session, appointment and reminder. An export keeps all but the photos."
       />
       <Button
         label="Export my data first"

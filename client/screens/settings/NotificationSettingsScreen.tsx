@@ -22,8 +22,13 @@ function DeviceSettings({ reminders }: { reminders: Reminders }): ReactElement {
   const today = useToday();
   const showToast = useToast();
   const { permission } = useNotificationPermission();
-  const { pending, hasOverdueSummary, setOverdueSummary, sendTestNotification } =
-    useNotificationSettings();
+  const {
+    pending,
+    hasOverdueSummary,
+    setOverdueSummary,
+    openExactAlarmSettings,
+    sendTestNotification,
+  } = useNotificationSettings();
   const testNotification = useAction('Not sent', async () => {
     await sendTestNotification();
     showToast({ message: 'It will arrive in a few seconds' });
@@ -44,7 +49,7 @@ function DeviceSettings({ reminders }: { reminders: Reminders }): ReactElement {
             icon="clock"
             title="Alarms and reminders"
             subtitle="Allow this, or a reminder can be up to an hour late"
-            onPress={reminders.openExactAlarmSettings}
+            onPress={openExactAlarmSettings}
           />
         )}
         {permission === 'granted' && (

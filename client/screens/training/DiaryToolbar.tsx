@@ -23,7 +23,7 @@ function MatchSummary({ filters, clearFilters }: DiaryFilters): ReactElement {
   const matchCount = useMatchCount(filters);
   return (
     <HStack style={styles.summary}>
-      <Text aria-live="polite" variant="detail" color="muted">
+      <Text accessibilityLiveRegion="polite" variant="detail" color="muted">
         {matchCount !== undefined && formatCount(matchCount, 'session matches', 'sessions match')}
       </Text>
       <TextButton label="Clear filters" onPress={clearFilters} />

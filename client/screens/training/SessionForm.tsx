@@ -61,7 +61,6 @@ export function SessionForm({ existing, draft, prefill = {} }: SessionFormProps)
         label="Type"
         choices={toChoices(TRAINING_TYPE_LABELS)}
       />
-      <EntryDateField control={control} name="date" label="Date" />
       <IntegerField
         control={control}
         name="durationMin"
@@ -76,6 +75,7 @@ export function SessionForm({ existing, draft, prefill = {} }: SessionFormProps)
         label="Performance rating"
         lastRating={previousSession?.rating}
       />
+      <EntryDateField control={control} name="date" label="Date" />
       {previousSession && <PreviousNote session={previousSession} />}
       <TextField
         multiline

@@ -30,7 +30,8 @@ export function useSessionDefaults(
 
   const copyLastSession = useEffectEvent(() => {
     for (const name of ['type', 'durationMin'] as const) {
-      if (!getFieldState(name).isDirty) resetField(name, { defaultValue: lastSession?.[name] });
+      const { isDirty, isTouched } = getFieldState(name);
+      if (!isDirty && !isTouched) resetField(name, { defaultValue: lastSession?.[name] });
     }
   });
 

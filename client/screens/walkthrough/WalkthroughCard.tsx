@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Illustration, type IllustrationName } from '@/components/art/Illustration';
 import { DetailHeader } from '@/components/entries/DetailHeader';
 import { formColumn, spacing } from '@/constants/theme';
@@ -39,14 +39,10 @@ export interface CardPagerProps {
 }
 
 export function WalkthroughCard({ illustration, title, message }: CardContent): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  // A scroll view would take the swipe, so the drawing shrinks to leave room for large text.
-  const illustrationWidth = Math.min(272, height * 0.4) / Math.max(1, fontScale) ** 2;
-
   return (
     <View style={styles.card}>
       <DetailHeader
-        art={<Illustration name={illustration} width={illustrationWidth} />}
+        art={<Illustration name={illustration} maxWidth={272} />}
         title={title}
         subtitle={message}
       />

@@ -1,4 +1,4 @@
-import { SAMPLE_FIELDS } from '../../support/testUser';
+import { generateEmail, SAMPLE_FIELDS } from '../../support/testUser';
 import { COLLECTION_PATHS } from './populatedUser';
 
 /** Every route that needs a token. */
@@ -28,8 +28,18 @@ export const PROTECTED_ROUTES = [
   ]),
 ];
 
-/** Builds a request to `route` that refers to the row `id` wherever it can. */
-export function buildRouteRequest(route: string, id: string) {
+function buildAuthBody(path: string, { email, password }) {
+  if (!path.startsWith('/auth')) return {};
+  const secrets = { password, currentPassword: password, newPassword: password, code: '12345678' };
+  return {
+    ...secrets,
+    displayName: 'Alex',
+    email: path === '/auth/signup' ? generateEmail() : email,
+  };
+}
+
+/** Builds a valid request to `route` that refers to the row `id` wherever it can. */
+export function buildRouteRequest(route: string, id: string, credentials) {
   const [method, pathPattern] = route.split(' ') as [any, string];
   const hasBody = method === 'POST' || method === 'PATCH';
   return {
@@ -37,7 +47,13 @@ export function buildRouteRequest(route: string, id: string) {
     path: pathPattern.replace(':id', id),
     query: route === 'GET /calendar' ? { from: '2026-03-01', to: '2026-03-31' } : { horseId: id },
     body: hasBody
-      ? { ...SAMPLE_FIELDS[pathPattern], horseId: id, notes: 'Changed', breed: 'Changed' }
+      ? {
+          ...SAMPLE_FIELDS[pathPattern],
+          ...buildAuthBody(pathPattern, credentials),
+          horseId: id,
+          notes: 'Changed',
+          breed: 'Changed',
+        }
       : undefined,
   };
 }

@@ -108,7 +108,7 @@ export class AppPage {
     await this.pressButton('Create account');
   }
 
-  /** Simulates a phone with no signal: the app's own files still load, and the API does not. */
+  /** Simulates a phone with no network: the app's own files still load, and the API does not. */
   async disconnectApi() {
     await this.page.route(isApiUrl, (route) => route.abort('internetdisconnected'));
   }

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { advanceTime } from './device';
 
 type Name = string | RegExp;
@@ -12,7 +13,8 @@ async function pressRole(role: string, name: Name) {
 
 export const pressButton = (name: Name) => pressRole('button', name);
 export const selectChip = (name: Name) => pressRole('radio', name);
-export const openTab = (name: string) => pressRole('tab', new RegExp(`^${name}`));
+export const openTab = (name: string) =>
+  pressRole(Platform.OS === 'ios' ? 'button' : 'tab', new RegExp(`^${name}(, \\d+ due)?$`));
 
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -20,7 +22,7 @@ export async function fillField(label: string, text: string) {
 }
 
 export async function selectRating(rating: number) {
-  fireEvent.press(within(await screen.findByRole('slider')).getByText(String(rating)));
+  fireEvent.press(within(await screen.findByRole('adjustable')).getByText(String(rating)));
   await advanceTime(50);
 }
 
