@@ -13,6 +13,8 @@ interface ChipProps extends TouchableProps {
   trailingIcon?: IconName;
   isSelected?: boolean;
   isPending?: boolean;
+  /** Grows to fill its row. */
+  isStretched?: boolean;
 }
 
 export function Chip({
@@ -21,6 +23,7 @@ export function Chip({
   trailingIcon,
   isSelected = false,
   isPending,
+  isStretched,
   ...props
 }: ChipProps): ReactElement {
   const colors = useColors();
@@ -33,7 +36,7 @@ export function Chip({
     <Touchable
       aria-busy={isPending}
       disabled={isPending}
-      style={[styles.touchTarget, isPending && styles.pending]}
+      style={[styles.touchTarget, isStretched && styles.stretched, isPending && styles.pending]}
       {...props}
     >
       <View style={[styles.chip, fill]}>
@@ -78,5 +81,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1 },
+  stretched: { flexGrow: 1 },
   pending: { opacity: 0.45 },
 });

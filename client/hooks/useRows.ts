@@ -40,8 +40,12 @@ export function usePagedRows<Row extends StoredRow>(
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) =>
-      fetchPage(sendRequest, collection, { ...filters, ...getTimeFilters?.(), cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
+      fetchPage(sendRequest, collection, {
+        ...filters,
+        ...getTimeFilters?.(),
+        cursor: pageParam ?? undefined,
+      }),
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenList<Row>,
     staleTime: ({ state }) =>

@@ -63,7 +63,7 @@ export function TabBarItem({
 
 const styles = StyleSheet.create({
   bottomItem: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
-  bottomLabel: { fontSize: 10.5, lineHeight: 14 },
+  bottomLabel: { fontSize: 10, lineHeight: 14 },
   sidebarItem: {
     minHeight: sizes.button,
     flexDirection: 'row',
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   icon: {
-    width: 50,
+    width: 48,
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',

@@ -34,8 +34,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xl,
-    paddingVertical: spacing.xl,
+    gap: spacing.lg,
   },
   text: { width: '100%', maxWidth: 320 },
 });

@@ -21,6 +21,7 @@ export function CallChip({ contactRole }: { contactRole: ContactRole }): ReactEl
   if (actions.length === 1) {
     return (
       <Chip
+        isStretched
         icon="phone"
         label="Call"
         aria-label={firstAction.label}
@@ -29,6 +30,11 @@ export function CallChip({ contactRole }: { contactRole: ContactRole }): ReactEl
     );
   }
   return (
-    <Chip icon="phone" label="Call" onPress={() => showDialog({ title: 'Who to call', actions })} />
+    <Chip
+      isStretched
+      icon="phone"
+      label="Call"
+      onPress={() => showDialog({ title: 'Who to call', actions })}
+    />
   );
 }

@@ -14,17 +14,28 @@ export function FollowUpActions({ followUp }: { followUp: FollowUp }): ReactElem
   return (
     <ChipRow>
       <Chip
+        isStretched
         isSelected
         label="Log recheck"
         onPress={() => navigation.navigate('HealthRecordForm', { horseId, recheckOfId: id })}
       />
-      <Chip label="Mark done" isPending={markDone.isPending} onPress={() => markDone.run(id)} />
-      <Chip label="Move date" onPress={() => navigation.navigate('MoveFollowUp', { id })} />
       <Chip
+        isStretched
+        label="Mark done"
+        isPending={markDone.isPending}
+        onPress={() => markDone.run(id)}
+      />
+      <Chip
+        isStretched
+        label="Move date"
+        onPress={() => navigation.navigate('MoveFollowUp', { id })}
+      />
+      <CallChip contactRole={PROVIDER_BY_HEALTH_TYPE[type]} />
+      <Chip
+        isStretched
         label="Book appointment"
         onPress={() => navigation.navigate('AppointmentForm', { followUpId: id })}
       />
-      <CallChip contactRole={PROVIDER_BY_HEALTH_TYPE[type]} />
     </ChipRow>
   );
 }

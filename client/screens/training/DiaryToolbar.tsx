@@ -68,16 +68,28 @@ export function DiaryToolbar(diaryFilters: DiaryFilters): ReactElement {
 
   return (
     <>
-      <Input
-        aria-label="Search notes"
-        placeholder="Search notes"
-        enterKeyHint="search"
-        clearButtonMode="while-editing"
-        autoCorrect={false}
-        maxLength={MAX_LENGTH.other}
-        value={input.searchText}
-        onChangeText={(searchText) => updateInput({ searchText })}
-      />
+      <HStack gap="sm">
+        <VStack fill>
+          {' '}
+          <Input
+            aria-label="Search notes"
+            placeholder="Search notes"
+            enterKeyHint="search"
+            clearButtonMode="while-editing"
+            autoCorrect={false}
+            maxLength={MAX_LENGTH.other}
+            value={input.searchText}
+            onChangeText={(searchText) => updateInput({ searchText })}
+          />
+        </VStack>{' '}
+        <Chip
+          label="Dates"
+          aria-expanded={isRangeExpanded}
+          trailingIcon={isRangeExpanded ? 'chevron-up' : 'chevron-down'}
+          isSelected={Boolean(filters.from ?? filters.to)}
+          onPress={() => setIsRangeExpanded(!isRangeExpanded)}
+        />
+      </HStack>
       <ChipRow>
         <HorseFilterChip />
         <SelectChip
@@ -85,13 +97,6 @@ export function DiaryToolbar(diaryFilters: DiaryFilters): ReactElement {
           choices={TYPE_CHOICES}
           value={input.type}
           onChange={(type) => updateInput({ type })}
-        />
-        <Chip
-          label="Dates"
-          aria-expanded={isRangeExpanded}
-          trailingIcon={isRangeExpanded ? 'chevron-up' : 'chevron-down'}
-          isSelected={Boolean(filters.from ?? filters.to)}
-          onPress={() => setIsRangeExpanded(!isRangeExpanded)}
         />
       </ChipRow>
       {isRangeExpanded && <DateRangeInputs {...diaryFilters} />}
