@@ -1,4 +1,4 @@
-export type GroupedItem<Row, Group> =
+type GroupedItem<Row, Group> =
   { id: string; kind: 'heading'; group: Group } | { id: string; kind: 'row'; row: Row };
 
 /** Inserts a heading before each run of `rows` that share a group. */

@@ -9,7 +9,7 @@ interface NewUser {
   passwordHash: string;
 }
 
-export interface Credentials {
+interface Credentials {
   id: string;
   passwordHash: string;
 }

@@ -8,7 +8,7 @@ import { MAX_PHOTO_SIDE_PX } from '@domain/horse';
 
 export type PhotoSource = 'library' | 'camera';
 
-export type PickResult =
+type PickResult =
   { status: 'picked'; uri: string } | { status: 'cancelled' | 'cameraDenied' | 'unreadable' };
 
 /** Always re-encodes, because iOS can return HEIC, which the server cannot read. */
