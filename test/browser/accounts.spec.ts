@@ -142,7 +142,9 @@ test('a tab left open by the previous user does not restore their profile', asyn
   await app.submitSignIn(nextUser.credentials);
   await app.getButton('Settings').waitFor();
 
-  await oldTab.saveForm();
+  await oldTab.pressButton('Save');
+  await expect(oldTab.getField('Yard name')).toHaveValue('');
+  await app.disconnectApi();
   await app.open('/settings');
 
   await expect(app.getText(nextUser.profile.email)).toBeVisible();

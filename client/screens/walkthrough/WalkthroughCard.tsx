@@ -34,7 +34,7 @@ export const WALKTHROUGH_CARDS: CardContent[] = [
 ];
 
 export interface CardPagerProps {
-  index: number;
+  initialIndex: number;
   onIndexChange(index: number): void;
 }
 

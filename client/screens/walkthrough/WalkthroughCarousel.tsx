@@ -1,32 +1,23 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
-import { VStack } from '@/components/Stack';
+import { Carousel } from 'react-native-reanimated-carousel';
 import { WALKTHROUGH_CARDS, WalkthroughCard, type CardPagerProps } from './WalkthroughCard';
 
-export function WalkthroughCarousel({ index, onIndexChange }: CardPagerProps): ReactElement {
-  const carouselRef = useRef<CarouselRef>(null);
-  const [initialIndex] = useState(index);
-
-  useEffect(() => {
-    if (carouselRef.current?.getCurrentIndex() !== index)
-      carouselRef.current?.scrollTo({ index, animated: true });
-  }, [index]);
-
+export function WalkthroughCarousel({ initialIndex, onIndexChange }: CardPagerProps): ReactElement {
+  const { width } = useWindowDimensions();
   return (
     <GestureHandlerRootView>
       <Carousel
-        ref={carouselRef}
         data={WALKTHROUGH_CARDS}
         defaultIndex={initialIndex}
+        itemSize={width}
         loop={false}
+        // The default mode springs back from a drag that ends at rest, however far it went.
+        snapMode="nearest"
+        snapMomentum={0.2}
         onSnapToItem={onIndexChange}
-        renderItem={({ item, index: cardIndex }) => (
-          <VStack fill aria-hidden={cardIndex !== index}>
-            <WalkthroughCard {...item} />
-          </VStack>
-        )}
+        renderItem={({ item }) => <WalkthroughCard {...item} />}
         style={styles.carousel}
       />
     </GestureHandlerRootView>

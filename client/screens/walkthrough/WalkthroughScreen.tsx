@@ -19,21 +19,30 @@ interface WalkthroughScreenProps {
 export function WalkthroughScreen({ CardPager, onFinish }: WalkthroughScreenProps): ReactElement {
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const [index, setIndex] = useState(0);
+  const [initialIndex, setInitialIndex] = useState(0);
+  const [pagerKey, setPagerKey] = useState(0);
   const card = WALKTHROUGH_CARDS[index];
   const isLastCard = index === WALKTHROUGH_CARDS.length - 1;
   useEffect(() => hideSplashScreen(), []);
+
+  // Remounts the pager, because the carousel ignores scrollTo for a moment after it mounts.
+  function showNextCard(): void {
+    setIndex(index + 1);
+    setInitialIndex(index + 1);
+    setPagerKey(pagerKey + 1);
+  }
 
   return (
     <VStack fill gap="lg" style={{ paddingTop }}>
       <TextButton label="Skip" onPress={onFinish} style={styles.skipButton} />
       <Suspense fallback={card && <WalkthroughCard {...card} />}>
-        <CardPager index={index} onIndexChange={setIndex} />
+        <CardPager key={pagerKey} initialIndex={initialIndex} onIndexChange={setIndex} />
       </Suspense>
       <ProgressDots index={index} count={WALKTHROUGH_CARDS.length} />
       <ScreenFooter>
         <Button
           label={isLastCard ? 'Get started' : 'Next'}
-          onPress={isLastCard ? onFinish : () => setIndex(index + 1)}
+          onPress={isLastCard ? onFinish : showNextCard}
         />
       </ScreenFooter>
     </VStack>
