@@ -35,6 +35,14 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones: restrictedZones }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: ':matches(JSXExpressionContainer > Literal, JSXText)[value=/^ +$/]',
+          message:
+            'A space between elements is a text node, which React Native rejects outside Text.',
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',

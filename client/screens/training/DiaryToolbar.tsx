@@ -70,7 +70,6 @@ export function DiaryToolbar(diaryFilters: DiaryFilters): ReactElement {
     <>
       <HStack gap="sm">
         <VStack fill>
-          {' '}
           <Input
             aria-label="Search notes"
             placeholder="Search notes"
@@ -81,7 +80,7 @@ export function DiaryToolbar(diaryFilters: DiaryFilters): ReactElement {
             value={input.searchText}
             onChangeText={(searchText) => updateInput({ searchText })}
           />
-        </VStack>{' '}
+        </VStack>
         <Chip
           label="Dates"
           aria-expanded={isRangeExpanded}
