@@ -98,6 +98,6 @@ test.each(ROUTES)('%s never fails with a server error on generated input', async
       if (status === 204) owner = await createPopulatedUser();
       if (status >= 400) expect(JSON.parse(text).message).toMatch(/^[A-Z].*\.$/);
     }),
-    { numRuns: isSlowRoute(route) ? 12 : 80 },
+    { numRuns: isSlowRoute(route) ? 20 : 120 },
   );
 });
